@@ -1,0 +1,3 @@
+import { catalogue } from '../common/language';
+
+export const contractMessages = catalogue({}, {});
