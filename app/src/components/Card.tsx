@@ -1,0 +1,58 @@
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
+import { colors, radius, shadows, space, tones, type Space, type Tone } from '@/theme';
+import { Tappable } from './Tappable';
+
+interface CardProps {
+  children: ReactNode;
+  onPress?: () => void;
+  label?: string;
+  tone?: Tone;
+  /** The rounder, deeper-tinted card that leads a screen. */
+  feature?: boolean;
+  needsAction?: boolean;
+  gap?: Space;
+  padding?: Space;
+  style?: StyleProp<ViewStyle>;
+}
+
+export function Card({
+  children,
+  onPress,
+  label,
+  tone,
+  feature,
+  needsAction,
+  gap = 'md',
+  padding = 'lg',
+  style,
+}: CardProps): ReactElement {
+  const look = [
+    styles.card,
+    { gap: space[gap], padding: space[padding] },
+    tone
+      ? { backgroundColor: tones[tone][feature ? 'tint' : 'wash'], borderColor: tones[tone].tint }
+      : shadows.low,
+    feature && styles.feature,
+    needsAction && styles.needsAction,
+    style,
+  ];
+  if (!onPress) return <View style={look}>{children}</View>;
+  return (
+    <Tappable label={label} onPress={onPress} style={look}>
+      {children}
+    </Tappable>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: {
+    backgroundColor: colors.card,
+    borderColor: colors.hairline,
+    borderRadius: radius.card,
+    borderWidth: 1,
+    overflow: 'hidden',
+  },
+  feature: { borderRadius: radius.feature },
+  needsAction: { borderStartWidth: 3, borderStartColor: colors.attention },
+});

@@ -1,0 +1,86 @@
+import { useNavigation, useRoute } from '@react-navigation/native';
+import { LinearGradient } from 'expo-linear-gradient';
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { t } from '@/i18n';
+import { centredColumn, colors, space } from '@/theme';
+import { IconButton } from './Button';
+import { Initial, type IconName } from './Icon';
+import { Column, Row } from './Layout';
+import { Text } from './Text';
+
+interface HeaderAction {
+  icon: IconName;
+  label: string;
+  onPress: () => void;
+  count?: number;
+  busy?: boolean;
+}
+
+export interface HeaderProps {
+  title: string;
+  subtitle?: string;
+  actions?: (HeaderAction | false | undefined)[];
+  /** A person's name: makes it the taller gradient header, with their initial. */
+  greeting?: string;
+  /** On the blue, under the title. */
+  headerExtra?: ReactNode;
+}
+
+export function Header({
+  title,
+  subtitle,
+  actions = [],
+  greeting,
+  headerExtra,
+}: HeaderProps): ReactElement {
+  const navigation = useNavigation();
+  const { key } = useRoute();
+  const state = navigation.getState();
+  const hasBack = state?.type === 'stack' && state.routes[0]?.key !== key;
+  return (
+    <LinearGradient
+      colors={[colors.brand, greeting ? colors.brandDark : colors.brand]}
+      start={{ x: 0, y: 0 }}
+      end={{ x: 1, y: 1 }}
+      style={{ paddingTop: useSafeAreaInsets().top }}
+    >
+      <Column style={[styles.band, Boolean(greeting) && styles.tall]}>
+        <Row gap="md" style={styles.line}>
+          {hasBack && (
+            <IconButton
+              kind="onBrand"
+              icon="chevron-back"
+              label={t('common.back')}
+              onPress={navigation.goBack}
+            />
+          )}
+          <Column gap="none" grow>
+            <Text variant="title" ink="white" role="heading" aria-level={1} lines={2}>
+              {title}
+            </Text>
+            {subtitle ? (
+              <Text variant="detail" ink="soft" lines={2}>
+                {subtitle}
+              </Text>
+            ) : null}
+          </Column>
+          <Row>
+            {actions.map(
+              (action) => action && <IconButton key={action.label} kind="onBrand" {...action} />,
+            )}
+            {greeting ? <Initial name={greeting} size={44} onBrand /> : null}
+          </Row>
+        </Row>
+        {headerExtra}
+      </Column>
+    </LinearGradient>
+  );
+}
+
+const styles = StyleSheet.create({
+  band: { ...centredColumn, paddingHorizontal: space.lg, paddingVertical: 10 },
+  line: { minHeight: 50 },
+  tall: { paddingTop: space.xl, paddingBottom: space.lg },
+});

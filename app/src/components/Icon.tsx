@@ -1,0 +1,78 @@
+import Ionicons from '@expo/vector-icons/Ionicons';
+import type { ComponentProps, ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { isRightToLeft } from '@/i18n';
+import { colors, fonts, inkColor, tones, type Ink, type Tone } from '@/theme';
+import { Text } from './Text';
+
+export type IconName = ComponentProps<typeof Ionicons>['name'];
+
+const POINTS_ALONG_THE_LINE = /back|forward|^log-|^enter|^exit|^send|undo|redo/;
+
+interface IconProps {
+  name: IconName;
+  size?: number;
+  ink?: Ink;
+}
+
+export function Icon({ name, size = 20, ink = 'second' }: IconProps): ReactElement {
+  const isMirrored = isRightToLeft && POINTS_ALONG_THE_LINE.test(name);
+  return (
+    <Ionicons
+      aria-hidden
+      name={name}
+      size={size}
+      color={inkColor(ink)}
+      style={isMirrored && styles.mirrored}
+    />
+  );
+}
+
+interface IconTileProps {
+  icon: IconName;
+  tone?: Tone;
+  size?: number;
+  solid?: boolean;
+  round?: boolean;
+}
+
+export function IconTile({
+  icon,
+  tone = 'brand',
+  size = 42,
+  solid,
+  round,
+}: IconTileProps): ReactElement {
+  const shape = { width: size, height: size, borderRadius: size * (round ? 0.5 : 0.3) };
+  return (
+    <View
+      style={[styles.centred, shape, { backgroundColor: tones[tone][solid ? 'solid' : 'tint'] }]}
+    >
+      <Icon name={icon} size={Math.round(size / 2)} ink={solid ? 'white' : tone} />
+    </View>
+  );
+}
+
+interface InitialProps {
+  name: string;
+  size?: number;
+  onBrand?: boolean;
+}
+
+export function Initial({ name, size = 42, onBrand }: InitialProps): ReactElement {
+  const shape = { width: size, height: size, borderRadius: size / 2 };
+  const letter = { fontFamily: fonts.bold, fontSize: size * 0.42, lineHeight: size * 0.7 };
+  const backgroundColor = onBrand ? colors.onBrandWell : colors.brand;
+  return (
+    <View aria-hidden style={[styles.centred, shape, { backgroundColor }]}>
+      <Text ink="white" allowFontScaling={false} style={letter}>
+        {/[\p{L}\p{N}]/u.exec(name)?.[0].toUpperCase()}
+      </Text>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  mirrored: { transform: [{ scaleX: -1 }] },
+  centred: { alignItems: 'center', justifyContent: 'center' },
+});

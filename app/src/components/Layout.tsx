@@ -1,0 +1,91 @@
+import { Children, type ReactElement, type ReactNode } from 'react';
+import { View, type ViewProps, type ViewStyle } from 'react-native';
+import { space, type Space } from '@/theme';
+import { Text } from './Text';
+
+export { Divider } from 'react-native-paper';
+
+interface StackProps extends ViewProps {
+  gap?: Space;
+  padding?: Space;
+  align?: ViewStyle['alignItems'];
+  justify?: ViewStyle['justifyContent'];
+  wrap?: boolean;
+  grow?: boolean;
+}
+
+export function Column({
+  gap = 'md',
+  padding = 'none',
+  align,
+  justify,
+  wrap,
+  grow,
+  style,
+  ...rest
+}: StackProps): ReactElement {
+  const layout: ViewStyle = {
+    gap: space[gap],
+    padding: space[padding],
+    alignItems: align,
+    justifyContent: justify,
+    ...(wrap && { flexWrap: 'wrap' }),
+    ...(grow && { flex: 1 }),
+  };
+  return <View style={[layout, style]} {...rest} />;
+}
+
+export function Row({ gap = 'sm', align = 'center', style, ...rest }: StackProps): ReactElement {
+  return <Column gap={gap} align={align} style={[{ flexDirection: 'row' }, style]} {...rest} />;
+}
+
+export function inRowsOf<Item>(length: number, items: readonly Item[]): Item[][] {
+  const rowCount = Math.ceil(items.length / length);
+  return Array.from({ length: rowCount }, (_, row) =>
+    items.slice(row * length, (row + 1) * length),
+  );
+}
+
+interface GridProps {
+  columns: number;
+  gap?: Space;
+  children: ReactNode;
+}
+
+/** Cells of equal width, and of equal height within a row. */
+export function Grid({ columns, gap = 'sm', children }: GridProps): ReactElement {
+  return (
+    <Column gap={gap}>
+      {inRowsOf(columns, Children.toArray(children)).map((cells, row) => (
+        <Row key={row} gap={gap} align="stretch">
+          {Array.from({ length: columns }, (_, column) => (
+            <Column key={column} grow>
+              {cells[column]}
+            </Column>
+          ))}
+        </Row>
+      ))}
+    </Column>
+  );
+}
+
+interface SectionProps {
+  title: string;
+  /** At the far end of the heading: a count, or a small text button. */
+  aside?: ReactNode;
+  children?: ReactNode;
+}
+
+export function Section({ title, aside, children }: SectionProps): ReactElement {
+  return (
+    <Column gap="sm">
+      <Row>
+        <Text variant="heading" role="heading" aria-level={2} grow>
+          {title}
+        </Text>
+        {typeof aside === 'string' ? <Text variant="detail">{aside}</Text> : aside}
+      </Row>
+      {children}
+    </Column>
+  );
+}

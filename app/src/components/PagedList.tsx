@@ -1,0 +1,118 @@
+import { FlashList } from '@shopify/flash-list';
+import { useEffect, useMemo, useState, type ReactElement, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import type { PagedQuery } from '@/store';
+import { centredColumn, sizes, space } from '@/theme';
+import { EmptyState, type EmptyStateProps } from './Feedback';
+import { Column, Grid, inRowsOf } from './Layout';
+import { PullToRefresh } from './PullToRefresh';
+import { QueryFailure } from './QueryView';
+import { Skeleton } from './Skeleton';
+
+interface ListProps<Item> {
+  items: readonly Item[];
+  /** Rows are recycled, so they must keep no state of their own. */
+  renderItem: (item: Item, index: number) => ReactElement;
+  /** By default, the item's `id`. */
+  keyOf?: (item: Item) => string;
+  columns?: number;
+  /** Scrolls with the rows. */
+  header?: ReactNode;
+  footer?: ReactNode;
+  onRefresh?: () => unknown;
+  onEndReached?: () => void;
+}
+
+/** Any number of rows, of which only those near the screen are mounted. */
+export function List<Item>(props: ListProps<Item>): ReactElement {
+  const { items, renderItem, keyOf, columns = 1, header, footer, onRefresh, onEndReached } = props;
+  // FlashList's own columns do not mirror on the web.
+  const rows = useMemo(() => inRowsOf(columns, items), [columns, items]);
+  return (
+    <FlashList
+      data={rows}
+      keyExtractor={(row, index) => {
+        const first = row[0] as Item & { id?: string };
+        return keyOf?.(first) ?? first.id ?? String(index);
+      }}
+      renderItem={({ item: row, index }) => (
+        <View style={styles.row}>
+          {columns === 1 ? (
+            renderItem(row[0] as Item, index)
+          ) : (
+            <Grid columns={columns}>
+              {row.map((item, cell) => (
+                <View key={cell} style={styles.cell}>
+                  {renderItem(item, index * columns + cell)}
+                </View>
+              ))}
+            </Grid>
+          )}
+        </View>
+      )}
+      ListHeaderComponent={<Column style={styles.header}>{header}</Column>}
+      ListFooterComponent={<Column style={styles.footer}>{footer}</Column>}
+      refreshControl={onRefresh && <PullToRefresh onRefresh={onRefresh} />}
+      onEndReached={onEndReached}
+      onEndReachedThreshold={1.5}
+      maintainVisibleContentPosition={{ disabled: true }}
+      keyboardShouldPersistTaps="handled"
+      keyboardDismissMode="on-drag"
+    />
+  );
+}
+
+interface PagedListProps<Item> extends Pick<
+  ListProps<Item>,
+  'renderItem' | 'keyOf' | 'columns' | 'header'
+> {
+  query: PagedQuery<Item>;
+  empty: EmptyStateProps;
+}
+
+export function PagedList<Item>({
+  query,
+  empty,
+  header,
+  ...list
+}: PagedListProps<Item>): ReactElement {
+  const { items, data, failure, hasMore, isFetching, loadMore } = query;
+  // Remembered, because the end may be reached while a refresh is still under way.
+  const [endReachedAt, setEndReachedAt] = useState<number>();
+  const wantsMore = hasMore && !failure && !isFetching && endReachedAt === items.length;
+  useEffect(() => {
+    if (wantsMore) loadMore();
+  }, [wantsMore, loadMore]);
+
+  return (
+    <List
+      {...list}
+      items={items}
+      onRefresh={query.refetch}
+      onEndReached={() => setEndReachedAt(items.length)}
+      header={
+        <>
+          <QueryFailure query={query} />
+          {header}
+          {Boolean(header ?? failure) && <View />}
+        </>
+      }
+      footer={
+        <>
+          {data === undefined && !failure && <Skeleton />}
+          {data !== undefined && items.length === 0 && <EmptyState {...empty} />}
+          {hasMore && (failure ? <QueryFailure query={query} /> : <Skeleton cards={1} />)}
+        </>
+      }
+    />
+  );
+}
+
+const gutter = { ...centredColumn, paddingHorizontal: space.lg };
+
+const styles = StyleSheet.create({
+  row: { ...gutter, paddingBottom: space.sm },
+  cell: { flexGrow: 1 },
+  header: { ...gutter, paddingTop: space.md },
+  footer: { ...gutter, paddingBottom: sizes.addButton + space.xxl },
+});

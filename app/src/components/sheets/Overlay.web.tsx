@@ -1,0 +1,17 @@
+import type { ComponentProps, ReactElement } from 'react';
+import { Modal } from 'react-native';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import type { Overlay as NativeOverlay } from './Overlay';
+
+/** The web's Modal is a dialog that holds the focus and closes on Escape. */
+export function Overlay({
+  label,
+  onBack,
+  children,
+}: ComponentProps<typeof NativeOverlay>): ReactElement {
+  return (
+    <Modal transparent aria-label={label} onRequestClose={onBack}>
+      <GestureHandlerRootView>{children}</GestureHandlerRootView>
+    </Modal>
+  );
+}

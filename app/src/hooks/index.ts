@@ -1,0 +1,5 @@
+export * from './useCallForm';
+export * from './useConnection';
+export * from './useNow';
+export * from './useSelection';
+export * from './useUser';

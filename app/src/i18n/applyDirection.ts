@@ -1,0 +1,3 @@
+import { alignDirection } from './layoutDirection';
+
+alignDirection();

@@ -1,0 +1,3 @@
+import { catalogue } from '@housing/domain';
+
+export const housing = catalogue({}, {});

@@ -1,0 +1,33 @@
+import { accounts } from './accounts';
+import { common } from './common';
+import { contracts } from './contracts';
+import { dashboard } from './dashboard';
+import { deletion } from './deletion';
+import { documents } from './documents';
+import { housing } from './housing';
+import { invites } from './invites';
+import { maintenance } from './maintenance';
+import { menu } from './menu';
+import { notices } from './notices';
+import { occupancy } from './occupancy';
+import { properties } from './properties';
+import { roster } from './roster';
+import { workers } from './workers';
+
+export const catalogues = {
+  accounts,
+  common,
+  contracts,
+  dashboard,
+  deletion,
+  documents,
+  housing,
+  invites,
+  maintenance,
+  menu,
+  notices,
+  occupancy,
+  properties,
+  roster,
+  workers,
+};

@@ -1,0 +1,93 @@
+import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
+import { useState, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Icon, IconTile, Sheet, Tappable, Text, type IconName } from '@/components';
+import { t } from '@/i18n';
+import { centredColumn, colors, radius, shadows, space } from '@/theme';
+import { menuIcons, type Menu, type MenuName } from './menus';
+
+interface TabProps {
+  label: string;
+  icon: IconName;
+  isActive: boolean;
+  onPress: () => void;
+}
+
+function Tab({ label, icon, isActive, onPress }: TabProps): ReactElement {
+  const ink = isActive ? 'brand' : 'third';
+  return (
+    <Tappable
+      role="tab"
+      label={label}
+      aria-selected={isActive}
+      onPress={onPress}
+      style={styles.tab}
+    >
+      <Icon name={isActive ? icon : (`${icon}-outline` as IconName)} size={22} ink={ink} />
+      <Text variant="tag" ink={ink} lines={1} maxFontSizeMultiplier={1.15}>
+        {label}
+      </Text>
+    </Tappable>
+  );
+}
+
+export function TabBar({
+  state,
+  navigation,
+  insets,
+  menu,
+}: BottomTabBarProps & { menu: Menu }): ReactElement {
+  const [isMoreOpen, setIsMoreOpen] = useState(false);
+  const open = (name: MenuName): void => {
+    setIsMoreOpen(false);
+    navigation.navigate(name);
+  };
+  return (
+    <View style={[styles.bar, { paddingBottom: insets.bottom }]}>
+      <View role="tablist" style={styles.tabs}>
+        {menu.tabs.map((name) => (
+          <Tab
+            key={name}
+            label={t(`menu.${name}`)}
+            icon={menuIcons[name]}
+            isActive={state.routes[state.index]?.name === name}
+            onPress={() => open(name)}
+          />
+        ))}
+        {menu.more.length > 0 && (
+          <Tab
+            label={t('menu.More')}
+            icon="grid"
+            isActive={isMoreOpen}
+            onPress={() => setIsMoreOpen(true)}
+          />
+        )}
+      </View>
+      <Sheet open={isMoreOpen} title={t('menu.More')} onClose={() => setIsMoreOpen(false)}>
+        <View style={styles.grid}>
+          {menu.more.map((name) => (
+            <Tappable key={name} onPress={() => open(name)} style={styles.entry}>
+              <IconTile icon={menuIcons[name]} size={52} round />
+              <Text variant="tag" align="center">
+                {t(`menu.${name}`)}
+              </Text>
+            </Tappable>
+          ))}
+        </View>
+      </Sheet>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  bar: {
+    ...shadows.upward,
+    backgroundColor: colors.card,
+    borderTopStartRadius: radius.sheet,
+    borderTopEndRadius: radius.sheet,
+  },
+  tabs: { ...centredColumn, flexDirection: 'row', paddingHorizontal: space.xs },
+  tab: { flex: 1, minHeight: 68, alignItems: 'center', justifyContent: 'center', gap: 2 },
+  grid: { flexDirection: 'row', flexWrap: 'wrap', rowGap: space.lg },
+  entry: { width: '25%', alignItems: 'center', gap: space.sm },
+});

@@ -1,0 +1,13 @@
+import { accountScreens, newcomerScreens, signInScreens } from '@/features/accounts/screens';
+import type { ScreenTable } from './params';
+
+/** The first of each table is where its users start. */
+export const signedOutScreens: ScreenTable = {
+  ...signInScreens,
+};
+
+export const onboardingScreens: ScreenTable = newcomerScreens;
+
+export const signedInScreens: ScreenTable = {
+  ...accountScreens,
+};

@@ -1,0 +1,128 @@
+import type { Call, CallInput, CallReply, Instant, Page } from '@housing/domain';
+import { NavigationContext } from '@react-navigation/native';
+import type { SerializedError } from '@reduxjs/toolkit';
+import { skipToken } from '@reduxjs/toolkit/query';
+import { useContext, useEffect, useMemo } from 'react';
+import { AppState } from 'react-native';
+import { t } from '@/i18n';
+import type { Failure } from '@/services/failure';
+import { urlOf } from '@/services/http';
+import { api, type Dated, type Read } from './api';
+import { useAppSelector } from './state';
+
+export interface Query<Data> {
+  data: Data | undefined;
+  /** With `data`, it means that what is shown could not be refreshed. */
+  failure: Failure | undefined;
+  isFetching: boolean;
+  updatedAt: Instant | undefined;
+  refetch: () => Promise<unknown>;
+}
+
+/** `data` is the first page, for the totals that it may carry. */
+export interface PagedQuery<Item, First = unknown> extends Query<First> {
+  items: Item[];
+  hasMore: boolean;
+  loadMore: () => void;
+}
+
+interface QueryOptions {
+  /** Asks again this often while the screen is in front. */
+  pollSeconds?: number;
+  /** Shows the previous input's reply while the new one loads. Lists always do. */
+  keepPrevious?: boolean;
+}
+
+/** An input of `null` holds the query back. */
+type QueryHook<C extends Call, Result> = (
+  ...args: object extends CallInput<C>
+    ? [input?: CallInput<C> | null, options?: QueryOptions]
+    : [input: CallInput<C> | null, options?: QueryOptions]
+) => Result;
+
+type ItemOf<C extends Call> = CallReply<C> extends Page<infer Item> ? Item : never;
+
+function useRead(
+  call: Call,
+  input: object | null | undefined,
+  keptOffline: boolean,
+): [Read | typeof skipToken, Dated[] | undefined] {
+  const url = input === null ? null : urlOf(call, input);
+  const copy = useAppSelector(({ offlineCopies }) => (url ? offlineCopies[url] : undefined));
+  return [url ? { url, keptOffline } : skipToken, keptOffline ? copy : undefined];
+}
+
+interface Fetching {
+  error?: Failure | SerializedError;
+  isFetching: boolean;
+  isUninitialized: boolean;
+  refetch: () => Promise<unknown>;
+}
+
+/** Refetches when the screen comes back to the front, and on a timer while it is there. */
+function useFreshness(
+  { error, isFetching, isUninitialized, refetch }: Fetching,
+  pollSeconds: number | undefined,
+): Pick<Query<unknown>, 'failure' | 'isFetching' | 'refetch'> {
+  const navigation = useContext(NavigationContext);
+  useEffect(() => {
+    if (isUninitialized) return undefined;
+    const stopWatching = navigation?.addListener('focus', () => void refetch());
+    const poll = (): void => {
+      if (navigation?.isFocused() !== false && AppState.currentState !== 'background') {
+        void refetch();
+      }
+    };
+    const timer = pollSeconds ? setInterval(poll, pollSeconds * 1000) : undefined;
+    return () => {
+      stopWatching?.();
+      clearInterval(timer);
+    };
+  }, [navigation, isUninitialized, refetch, pollSeconds]);
+
+  const unexpected: Failure = { kind: 'serverFault', message: t('common.serverFault') };
+  return {
+    failure: error && ('kind' in error ? error : unexpected),
+    isFetching,
+    refetch: async () => isUninitialized || refetch(),
+  };
+}
+
+export function defineQuery<C extends Call>(
+  call: C,
+  { keptOffline = false } = {},
+): QueryHook<C, Query<CallReply<C>>> {
+  return function useQuery(...[input, options]) {
+    const [read, copy] = useRead(call, input, keptOffline);
+    const result = api.useReadQuery(read);
+    const freshness = useFreshness(result, options?.pollSeconds);
+    const previous = options?.keepPrevious && result.isFetching ? result.data : undefined;
+    const isGone = freshness.failure?.kind === 'refused' && freshness.failure.status === 404;
+    const reply = isGone ? undefined : (result.currentData ?? copy?.[0] ?? previous);
+    return { ...freshness, data: reply?.body as CallReply<C> | undefined, updatedAt: reply?.at };
+  };
+}
+
+export function definePagedQuery<C extends Call>(
+  call: C,
+  { keptOffline = false } = {},
+): QueryHook<C, PagedQuery<ItemOf<C>, CallReply<C>>> {
+  return function usePagedQuery(...[input, options]) {
+    const [read, copy] = useRead(call, input, keptOffline);
+    const result = api.useReadPagesInfiniteQuery(read);
+    const previous = result.isFetching ? result.data?.pages : undefined;
+    const pages = (result.currentData?.pages ?? copy ?? previous) as
+      Dated<Page<ItemOf<C>>>[] | undefined;
+    const items = useMemo(() => pages?.flatMap(({ body }) => body.items) ?? [], [pages]);
+    return {
+      ...useFreshness(result, options?.pollSeconds),
+      data: pages?.[0]?.body as CallReply<C> | undefined,
+      updatedAt: pages?.[0]?.at,
+      items,
+      hasMore: result.hasNextPage,
+      loadMore: () => {
+        if (result.hasNextPage && !result.isFetching) void result.fetchNextPage();
+      },
+    };
+  };
+}

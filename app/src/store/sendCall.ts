@@ -1,0 +1,52 @@
+import type { Call, CallInput, CallReply } from '@housing/domain';
+import { nanoid } from '@reduxjs/toolkit';
+import type { AxiosProgressEvent } from 'axios';
+import { isAnswered, type Failure, type Outcome } from '@/services/failure';
+import type { PickedFile } from '@/services/fileTypes';
+import { requestFor } from '@/services/http';
+import { api } from './api';
+import type { AppThunk } from './state';
+
+export type SendInput<C extends Call> = CallInput<C> &
+  (C extends { upload: object } ? { file: PickedFile } : unknown);
+export type SendReply<C extends Call> = C['reply'] extends 'file' ? ArrayBuffer : CallReply<C>;
+
+export interface SendOptions {
+  /** For a write that must keep its key across restarts. */
+  idempotencyKey?: string;
+  /** False for a POST that only computes. GETs, downloads and dry runs are known not to. */
+  changesData?: boolean;
+  onProgress?: (fraction: number) => void;
+}
+
+/** The keys of the writes whose fate is unknown, so that sending one again cannot repeat it. */
+const unansweredKeys = new Map<string, string>();
+
+function isWrite(call: Call, input: { dryRun?: unknown }): boolean {
+  return call.method !== 'GET' && call.reply !== 'file' && input.dryRun !== true;
+}
+
+/** Sends any call once, uncached, and refreshes the screens if it was a write. */
+export function sendCall<C extends Call>(
+  call: C,
+  input: SendInput<C>,
+  { idempotencyKey, changesData = isWrite(call, input), onProgress }: SendOptions = {},
+): AppThunk<Promise<Outcome<SendReply<C>>>> {
+  return async (dispatch, getState) => {
+    const intent = JSON.stringify([getState().session.user?.id, call.method, call.path, input]);
+    const key = idempotencyKey ?? unansweredKeys.get(intent) ?? nanoid();
+    unansweredKeys.set(intent, key);
+
+    const config = requestFor(call, input);
+    if (call.method !== 'GET') config.headers = { ...config.headers, 'Idempotency-Key': key };
+    const report = ({ progress = 0 }: AxiosProgressEvent): void => onProgress?.(progress);
+    if (call.upload) config.onUploadProgress = report;
+
+    const sending = api.endpoints.write.initiate({ config, changesData }, { track: false });
+    const { data, error } = await dispatch(sending);
+    if (error && !('kind' in error)) throw Object.assign(new Error(), error);
+    const failure = error as Failure | undefined;
+    if (isAnswered(failure)) unansweredKeys.delete(intent);
+    return failure ? { failure } : { data: data as SendReply<C> };
+  };
+}
