@@ -11,6 +11,8 @@ interface CardProps {
   /** The rounder, deeper-tinted card that leads a screen. */
   feature?: boolean;
   needsAction?: boolean;
+  /** Holds `Rows`, which bring their own space above and below. */
+  rows?: boolean;
   gap?: Space;
   padding?: Space;
   style?: StyleProp<ViewStyle>;
@@ -23,6 +25,7 @@ export function Card({
   tone,
   feature,
   needsAction,
+  rows,
   gap = 'md',
   padding = 'lg',
   style,
@@ -34,6 +37,7 @@ export function Card({
       ? { backgroundColor: tones[tone][feature ? 'tint' : 'wash'], borderColor: tones[tone].tint }
       : shadows.low,
     feature && styles.feature,
+    rows && styles.rows,
     needsAction && styles.needsAction,
     style,
   ];
@@ -54,5 +58,6 @@ const styles = StyleSheet.create({
     overflow: 'hidden',
   },
   feature: { borderRadius: radius.feature },
+  rows: { paddingVertical: space.xs },
   needsAction: { borderStartWidth: 3, borderStartColor: colors.attention },
 });

@@ -14,6 +14,8 @@ import { LeaveGuard } from './LeaveGuard';
 import { PullToRefresh } from './PullToRefresh';
 
 interface ScreenProps extends HeaderProps {
+  /** Drawn in place of the usual header. */
+  banner?: ReactNode;
   /** Pinned under the header: a search strip, filter chips. */
   toolbar?: ReactNode;
   /** The body is a List or a PagedList, which scrolls itself. */
@@ -28,6 +30,7 @@ interface ScreenProps extends HeaderProps {
 }
 
 export function Screen({
+  banner,
   toolbar,
   list,
   footer,
@@ -43,7 +46,7 @@ export function Screen({
   const hasFooter = Boolean(footer || form?.message);
   return (
     <KeyboardAvoidingView behavior="padding" style={styles.screen}>
-      <Header {...header} />
+      {banner ?? <Header {...header} />}
       <ConnectionBanner updatedAt={updatedAt} />
       {toolbar ? (
         <View style={styles.toolbar}>

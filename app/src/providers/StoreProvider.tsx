@@ -1,6 +1,6 @@
 import { useEffect, useState, type PropsWithChildren, type ReactNode } from 'react';
 import { Provider } from 'react-redux';
-import { KeptStateContext, resumeSession, useAppSelector } from '@/store';
+import { FlushStoreContext, KeptStateContext, resumeSession, useAppSelector } from '@/store';
 import { openStore, type OpenStore } from '@/store/createStore';
 import { backgroundTasks, keptStates } from './extensions';
 import { watchDevice } from './watchDevice';
@@ -26,8 +26,10 @@ export function StoreProvider({ children }: PropsWithChildren): ReactNode {
   return (
     <Provider store={opened.store}>
       <KeptStateContext value={keptStates}>
-        {children}
-        <BackgroundTasks />
+        <FlushStoreContext value={opened.persistor.flush}>
+          {children}
+          <BackgroundTasks />
+        </FlushStoreContext>
       </KeptStateContext>
     </Provider>
   );

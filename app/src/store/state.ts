@@ -23,6 +23,9 @@ export interface KeptState {
 
 export const KeptStateContext = createContext<KeptState[]>([]);
 
+/** Resolves once the state so far is on disk, as it must be before a restart. */
+export const FlushStoreContext = createContext<() => Promise<unknown>>(async () => undefined);
+
 export type AppThunk<Result> = ThunkAction<Result, AppState, KeptState[], UnknownAction>;
 export type AppDispatch = ThunkDispatch<AppState, KeptState[], UnknownAction>;
 

@@ -1,7 +1,29 @@
+import { addressSchema } from '@housing/domain';
 import type { ReactElement } from 'react';
-import { Screen } from '@/components';
+import { Button, Card, ErrorStrip, Screen } from '@/components';
+import { useCallForm } from '@/hooks';
 import { t } from '@/i18n';
+import { go } from '@/navigation/go';
+import { useRequestCode } from '../api';
+import { AddressField } from '../components/AddressField';
+import { SampleAccounts } from '../components/SampleAccounts';
+import { WelcomeBanner } from '../components/WelcomeBanner';
 
 export function WelcomeScreen(): ReactElement {
-  return <Screen title={t('common.productName')}>{null}</Screen>;
+  const form = useCallForm({
+    schema: addressSchema,
+    defaults: { phone: '' },
+    send: useRequestCode().send,
+    onSaved: (_, address) => go.to('Code', { address }),
+  });
+  return (
+    <Screen title={t('common.productName')} banner={<WelcomeBanner />}>
+      <Card>
+        <AddressField form={form} hint={t('accounts.codeWillCome')} isOwn />
+        <ErrorStrip message={form.message} />
+        <Button label={t('accounts.sendCode')} onPress={form.submit} busy={form.isSaving} />
+      </Card>
+      <SampleAccounts />
+    </Screen>
+  );
 }
