@@ -32,12 +32,15 @@ export function Card({
 }: CardProps): ReactElement {
   const look = [
     styles.card,
-    { gap: space[gap], padding: space[padding] },
+    {
+      gap: space[gap],
+      paddingHorizontal: space[padding],
+      paddingVertical: space[rows ? 'xs' : padding],
+    },
     tone
       ? { backgroundColor: tones[tone][feature ? 'tint' : 'wash'], borderColor: tones[tone].tint }
       : shadows.low,
     feature && styles.feature,
-    rows && styles.rows,
     needsAction && styles.needsAction,
     style,
   ];
@@ -58,6 +61,5 @@ const styles = StyleSheet.create({
     overflow: 'hidden',
   },
   feature: { borderRadius: radius.feature },
-  rows: { paddingVertical: space.xs },
   needsAction: { borderStartWidth: 3, borderStartColor: colors.attention },
 });

@@ -16,7 +16,7 @@ interface StackProps extends ViewProps {
 
 export function Column({
   gap = 'md',
-  padding = 'none',
+  padding,
   align,
   justify,
   wrap,
@@ -26,7 +26,7 @@ export function Column({
 }: StackProps): ReactElement {
   const layout: ViewStyle = {
     gap: space[gap],
-    padding: space[padding],
+    ...(padding && { padding: space[padding] }),
     alignItems: align,
     justifyContent: justify,
     ...(wrap && { flexWrap: 'wrap' }),
