@@ -10,7 +10,7 @@ interface ApiImageProps extends Pick<ImageProps, 'style' | 'contentFit'> {
 }
 
 export function ApiImage({ path, label, style, contentFit }: ApiImageProps): ReactElement {
-  const source = useMemo(() => ({ uri: apiAddress + path, headers: authorization() }), [path]);
+  const source = useMemo(() => ({ uri: apiAddress() + path, headers: authorization() }), [path]);
   return (
     <Image
       source={source}

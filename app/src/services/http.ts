@@ -12,13 +12,14 @@ const TIMEOUT_MS = 20_000;
 const FILE_TIMEOUT_MS = 120_000;
 
 /** Empty on the web, where the server that gave the page also gives the API. */
-export const apiAddress = process.env.EXPO_PUBLIC_API_URL ?? '';
+export function apiAddress(): string {
+  return process.env.EXPO_PUBLIC_API_URL ?? '';
+}
 
 /** Whether the server answered the last time it was tried. */
 export const isReachable = createSignal(true);
 
 const client = axios.create({
-  baseURL: apiAddress,
   timeout: TIMEOUT_MS,
   transitional: { clarifyTimeoutError: true },
 });
@@ -69,7 +70,7 @@ function noteReply(reply: AxiosResponse | undefined): void {
 export async function request(config: AxiosRequestConfig): Promise<Outcome<unknown>> {
   const headers = { ...config.headers, ...authorization(), 'Accept-Language': language };
   try {
-    const reply = await client.request({ ...config, headers });
+    const reply = await client.request({ ...config, baseURL: apiAddress(), headers });
     noteReply(reply);
     return { data: reply.data };
   } catch (error) {

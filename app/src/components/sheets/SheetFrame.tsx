@@ -63,6 +63,8 @@ export function SheetFrame(props: SheetFrameProps & { canDragAway: boolean }): R
             animationConfigs={RISE}
             backgroundComponent={null}
             handleComponent={Handle}
+            // Unclipped, or a browser scrolls the container to the control that it focuses.
+            detached
             enableContentPanningGesture={false}
             enableOverDrag={false}
             enablePanDownToClose={canDragAway}
