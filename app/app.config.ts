@@ -1,4 +1,8 @@
 import type { ExpoConfig } from 'expo/config';
+import { withEntitlementsPlist } from 'expo/config-plugins';
+
+const BRAND = '#2563EB';
+const { APP_ID = 'sa.workerhousing.app', GOOGLE_MAPS_ANDROID_KEY, WEB_BASE_URL } = process.env;
 
 const config: ExpoConfig = {
   name: 'Worker Housing',
@@ -6,12 +10,30 @@ const config: ExpoConfig = {
   scheme: 'workerhousing',
   version: '0.1.0',
   orientation: 'portrait',
-  userInterfaceStyle: 'light',
-  ios: { bundleIdentifier: 'sa.workerhousing.app' },
-  android: { package: 'sa.workerhousing.app' },
-  web: { output: 'single' },
-  experiments: { baseUrl: '/app' },
-  plugins: [['expo-localization', { supportedLocales: ['ar', 'en'] }]],
+  icon: './assets/icon.png',
+  locales: { ar: './locales/ar.json', en: './locales/en.json' },
+  ios: { bundleIdentifier: APP_ID, userInterfaceStyle: 'light' },
+  android: {
+    package: APP_ID,
+    adaptiveIcon: { foregroundImage: './assets/mark.png', backgroundColor: BRAND },
+    // The saved data is personal, and useless without the token, which never leaves the phone.
+    allowBackup: false,
+    blockedPermissions: ['android.permission.SYSTEM_ALERT_WINDOW'],
+  },
+  web: { output: 'single', favicon: './assets/icon.png', themeColor: BRAND },
+  experiments: { baseUrl: WEB_BASE_URL },
+  plugins: [
+    ['expo-localization', { supportedLocales: ['ar', 'en'] }],
+    ['expo-splash-screen', { image: './assets/mark.png', imageWidth: 200, backgroundColor: BRAND }],
+    ['expo-secure-store', { faceIDPermission: false, configureAndroidBackup: false }],
+    ['expo-image-picker', { microphonePermission: false }],
+    ['expo-notifications', { icon: './assets/mark.png', color: BRAND }],
+    ['react-native-maps', { androidGoogleMapsApiKey: GOOGLE_MAPS_ANDROID_KEY }],
+  ],
 };
 
-export default config;
+/** Notifications are local only, so the app asks for no push entitlement. */
+export default withEntitlementsPlist(config, (ios) => {
+  delete ios.modResults['aps-environment'];
+  return ios;
+});

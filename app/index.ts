@@ -1,6 +1,10 @@
 // First, because libraries read the layout direction when their modules load.
 import './src/i18n/applyDirection';
 import { registerRootComponent } from 'expo';
+import { preventAutoHideAsync } from 'expo-splash-screen';
 import { App } from './src/App';
+import { startCrashReports } from './src/services/crashReports';
 
+startCrashReports(process.env.EXPO_PUBLIC_SENTRY_DSN);
+void preventAutoHideAsync();
 registerRootComponent(App);

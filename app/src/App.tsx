@@ -9,6 +9,7 @@ import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { ToastLayer, type IconName } from '@/components';
 import { direction } from '@/i18n';
 import { Navigator } from '@/navigation/Navigator';
+import { CrashBoundary } from '@/providers/CrashBoundary';
 import { StoreProvider } from '@/providers/StoreProvider';
 import { colors, fontFiles, paperTheme } from '@/theme';
 
@@ -31,7 +32,7 @@ export function App(): ReactElement {
           <StatusBar style="light" />
           <StoreProvider>
             <PaperProvider theme={paperTheme} settings={paperSettings}>
-              {(hasFonts || fontError) && <Navigator />}
+              <CrashBoundary>{(hasFonts || fontError) && <Navigator />}</CrashBoundary>
             </PaperProvider>
             <ToastLayer />
           </StoreProvider>

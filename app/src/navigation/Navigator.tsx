@@ -2,6 +2,7 @@ import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { NavigationContainer, useIsFocused } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { nanoid } from '@reduxjs/toolkit';
+import * as SplashScreen from 'expo-splash-screen';
 import { useMemo, type ComponentType, type ReactElement } from 'react';
 import { Platform, StyleSheet, View } from 'react-native';
 import { useUser } from '@/hooks';
@@ -65,6 +66,7 @@ export function Navigator(): ReactElement {
       theme={navigationTheme}
       direction={direction}
       linking={linking}
+      onReady={SplashScreen.hide}
       documentTitle={{ formatter: () => t('common.productName') }}
     >
       <Stack.Navigator screenOptions={{ headerShown: false }}>

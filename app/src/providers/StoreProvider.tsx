@@ -1,5 +1,6 @@
 import { useEffect, useState, type PropsWithChildren, type ReactNode } from 'react';
 import { Provider } from 'react-redux';
+import { tagReportsWith } from '@/services/crashReports';
 import { FlushStoreContext, KeptStateContext, resumeSession, useAppSelector } from '@/store';
 import { openStore, type OpenStore } from '@/store/createStore';
 import { backgroundTasks, keptStates } from './extensions';
@@ -7,6 +8,7 @@ import { watchDevice } from './watchDevice';
 
 function BackgroundTasks(): ReactNode {
   const user = useAppSelector(({ session }) => session.user);
+  useEffect(() => tagReportsWith(user?.role), [user?.role]);
   if (!user || user.role === 'newcomer') return null;
   return backgroundTasks.map((Task, index) => <Task key={`${user.id}-${index}`} />);
 }

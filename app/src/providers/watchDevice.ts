@@ -32,6 +32,7 @@ export function watchDevice({ store }: OpenStore): () => void {
   const stops = [
     () => clearInterval(timer),
     () => foreground.remove(),
+    () => store.dispatch(api.util.resetApiState()),
     NetInfo.addEventListener(({ isConnected }) =>
       isConnected === false ? isReachable.set(false) : probeIfOffline(),
     ),
