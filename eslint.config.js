@@ -30,7 +30,7 @@ export default defineConfig(
     },
   },
   {
-    files: ['app/*.js', '**/*.cjs'],
+    files: ['**/*.cjs'],
     rules: { '@typescript-eslint/no-require-imports': 'off' },
   },
   {

@@ -6,7 +6,7 @@ import { StyleSheet, View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { PaperProvider } from 'react-native-paper';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
-import { ToastLayer, type IconName } from '@/components';
+import { ToastLayer, UnderSheets, type IconName } from '@/components';
 import { direction } from '@/i18n';
 import { Navigator } from '@/navigation/Navigator';
 import { CrashBoundary } from '@/providers/CrashBoundary';
@@ -32,7 +32,9 @@ export function App(): ReactElement {
           <StatusBar style="light" />
           <StoreProvider>
             <PaperProvider theme={paperTheme} settings={paperSettings}>
-              <CrashBoundary>{(hasFonts || fontError) && <Navigator />}</CrashBoundary>
+              <UnderSheets>
+                <CrashBoundary>{(hasFonts || fontError) && <Navigator />}</CrashBoundary>
+              </UnderSheets>
             </PaperProvider>
             <ToastLayer />
           </StoreProvider>

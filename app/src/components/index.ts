@@ -23,6 +23,7 @@ export * from './Screen';
 export * from './SearchStrip';
 export * from './SelectionBar';
 export * from './sheets/ConfirmSheet';
+export { UnderSheets } from './sheets/openSheets';
 export * from './sheets/Sheet';
 export * from './Skeleton';
 export * from './Tappable';

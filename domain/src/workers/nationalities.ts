@@ -1,5 +1,5 @@
-import arabic from 'i18n-iso-countries/langs/ar.json';
-import english from 'i18n-iso-countries/langs/en.json';
+import arabic from 'i18n-iso-countries/langs/ar.json' with { type: 'json' };
+import english from 'i18n-iso-countries/langs/en.json' with { type: 'json' };
 import type { Language } from '../common';
 
 /** Where the standard's first name is a formal or an outdated one. */

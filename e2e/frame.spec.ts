@@ -1,0 +1,93 @@
+import { expect, test } from './support';
+
+test('the browser’s back, forward and reload move between screens', async ({ app, t, page }) => {
+  await app.open('company-new');
+  await app.goTo('Colleagues');
+  await expect(app.title(t('menu.Colleagues'))).toBeVisible();
+  await expect(page.getByRole('tab')).toHaveCount(0);
+
+  await page.goBack();
+  await expect(page.getByRole('tab', { name: t('menu.More') })).toBeVisible();
+  await page.goForward();
+  await expect(app.title(t('menu.Colleagues'))).toBeVisible();
+  await page.reload();
+  await expect(app.title(t('menu.Colleagues'))).toBeVisible();
+  await app.tap(t('common.back'));
+  await expect(page.getByRole('tab', { name: t('menu.More') })).toBeVisible();
+});
+
+test('an address that is not for this user leads home', async ({ app, t, page }) => {
+  await app.open(undefined, 'Colleagues');
+  await expect(app.control(t('accounts.sendCode'))).toBeVisible();
+  await app.open('company-new', 'NoSuchScreen/7');
+  await expect(page.getByRole('tab', { name: t('menu.More') })).toBeVisible();
+});
+
+test('a sheet rests on the bottom edge, and closes by Escape, the backdrop or a drag', async ({
+  app,
+  t,
+  page,
+}) => {
+  await app.open('company-new', 'Colleagues');
+  const sheet = page.getByRole('dialog', { name: t('accounts.invite') });
+  const drag = async () => {
+    const { y } = (await sheet.getByRole('heading').boundingBox())!;
+    await page.mouse.move(195, y - 12);
+    await page.mouse.down();
+    await page.mouse.move(195, 840, { steps: 12 });
+    await page.mouse.up();
+  };
+  for (const close of [
+    () => page.keyboard.press('Escape'),
+    () => page.mouse.click(195, 150),
+    drag,
+  ]) {
+    await app.tap(t('accounts.invite'));
+    await expect
+      .poll(async () => {
+        const { y, height } = (await app.control(t('accounts.sendInvitation')).boundingBox())!;
+        return Math.abs(844 - 16 - y - height);
+      })
+      .toBeLessThan(2);
+    await close();
+    await expect(sheet).toHaveCount(0);
+  }
+});
+
+test('offline, a screen says so and offers a retry, then recovers by itself', async ({
+  app,
+  t,
+}) => {
+  await app.open('company-new');
+  await app.setOffline(true);
+  await app.goTo('Colleagues');
+  await expect(app.text(t('common.offline'))).toBeVisible();
+  await expect(app.control(t('common.retry'))).toBeVisible();
+  await app.setOffline(false);
+  await expect(app.text(t('accounts.managers'))).toBeVisible();
+  await expect(app.text(t('common.offline'))).toBeHidden();
+});
+
+test('a server that stays silent for 20 seconds gives a retry', async ({
+  app,
+  t,
+  page,
+  language,
+}) => {
+  test.skip(language === 'ar', 'The wait is the same in both languages.');
+  await app.open('company-new');
+  await page.route('**/colleagues', () => undefined, { times: 1 });
+  await app.goTo('Colleagues');
+  await expect(page.getByRole('progressbar', { name: t('common.loading') })).toBeVisible();
+  await expect(app.text(t('common.timedOut'))).toBeVisible({ timeout: 40_000 });
+  await app.tap(t('common.retry'));
+  await expect(app.text(t('accounts.managers'))).toBeVisible();
+});
+
+test('on a wide window the content keeps to a centred column', async ({ app, t, page }) => {
+  await page.setViewportSize({ width: 1440, height: 900 });
+  await app.open('company-new', 'Colleagues');
+  const { x, width } = (await app.control(t('accounts.invite')).boundingBox())!;
+  expect(width).toBeLessThanOrEqual(720);
+  expect(x + width / 2).toBeCloseTo(720, -1);
+});
