@@ -23,6 +23,8 @@ const config: ExpoConfig = {
   web: { output: 'single', favicon: './assets/icon.png', themeColor: BRAND },
   experiments: { baseUrl: WEB_BASE_URL },
   plugins: [
+    // Built with Xcode 27, an app without the scene life cycle stops at launch.
+    ['expo-build-properties', { ios: { enableSceneSupport: true } }],
     ['expo-localization', { supportedLocales: ['ar', 'en'] }],
     ['expo-splash-screen', { image: './assets/mark.png', imageWidth: 200, backgroundColor: BRAND }],
     ['expo-secure-store', { faceIDPermission: false, configureAndroidBackup: false }],

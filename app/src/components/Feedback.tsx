@@ -36,7 +36,11 @@ export function EmptyState({
           </Text>
         ) : null}
       </Column>
-      {action && <Button {...action} />}
+      {action && (
+        <View style={styles.nextStep}>
+          <Button {...action} />
+        </View>
+      )}
     </Column>
   );
 }
@@ -121,7 +125,8 @@ export function ProgressBar({ fraction, label, tone = 'brand' }: ProgressBarProp
 
 const styles = StyleSheet.create({
   empty: { paddingVertical: space.xxl, paddingHorizontal: space.xl },
+  nextStep: { minWidth: 200 },
   note: { padding: space.md, borderRadius: radius.control, borderStartWidth: 3 },
-  track: { height: 6, borderRadius: 3, backgroundColor: colors.hairline, flexDirection: 'row' },
+  track: { height: 6, borderRadius: 3, backgroundColor: colors.track, flexDirection: 'row' },
   fill: { borderRadius: 3 },
 });

@@ -1,5 +1,6 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { t } from '@/i18n';
 import { colors, space, type Tone } from '@/theme';
 import { Card } from './Card';
 import { Fact, type FactProps } from './Facts';
@@ -92,7 +93,11 @@ export function ListCard(props: ListCardProps): ReactElement {
     >
       <Row gap="none">
         {hasOwnCheckbox && (
-          <Tappable {...asCheckbox} label={title} style={styles.checkbox}>
+          <Tappable
+            {...asCheckbox}
+            label={t('common.select', { name: title })}
+            style={styles.checkbox}
+          >
             <Tick checked={checked} />
           </Tappable>
         )}

@@ -14,6 +14,8 @@ export const colors = {
   page: '#F9FAFB',
   inset: '#F3F4F6',
   hairline: '#E5E7EB',
+  /** The empty part of a bar, on any ground. */
+  track: 'rgba(17, 24, 39, 0.1)',
   outline: '#D1D5DB',
   attention: '#F59E0B',
   scrim: 'rgba(0, 0, 0, 0.5)',
