@@ -3,7 +3,7 @@ import { NavigationContainer, useIsFocused } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { nanoid } from '@reduxjs/toolkit';
 import * as SplashScreen from 'expo-splash-screen';
-import { useMemo, type ComponentType, type ReactElement } from 'react';
+import { useMemo, type ComponentType, type PropsWithChildren, type ReactElement } from 'react';
 import { Platform, StyleSheet, View } from 'react-native';
 import { useUser } from '@/hooks';
 import { direction, t } from '@/i18n';
@@ -23,15 +23,25 @@ function entriesOf(table: ScreenTable): [string, ComponentType][] {
   return Object.entries(table) as [string, ComponentType][];
 }
 
-/** Starts a tab afresh when it is opened with params, and keeps hidden tabs from the keyboard. */
-function TabScene({ params, children }: { params?: object; children: ReactElement }): ReactElement {
-  const visit = useMemo(() => params && nanoid(), [params]);
-  const isHidden = !useIsFocused() && Platform.OS === 'web';
-  return (
-    <View key={visit} style={[styles.scene, isHidden && styles.hidden]}>
-      {children}
-    </View>
-  );
+const isWeb = Platform.OS === 'web';
+
+/**
+ * On the web, a covered screen is hidden but stays laid out, which this presentation allows.
+ * Without a size, its list would lose its place and mount every row.
+ */
+const stackOptions = {
+  headerShown: false,
+  presentation: isWeb ? 'transparentModal' : 'card',
+} as const;
+
+function Scene({ children }: PropsWithChildren): ReactElement {
+  const isHidden = !useIsFocused() && isWeb;
+  return <View style={[styles.scene, isHidden && styles.hidden]}>{children}</View>;
+}
+
+/** Starts a tab afresh when it is opened with params. */
+function TabScene({ params, children }: PropsWithChildren<{ params?: object }>): ReactElement {
+  return <Scene key={useMemo(() => params && nanoid(), [params])}>{children}</Scene>;
 }
 
 function Tabs(): ReactElement {
@@ -39,6 +49,7 @@ function Tabs(): ReactElement {
   const components = new Map(entriesOf(signedInScreens));
   return (
     <Tab.Navigator
+      detachInactiveScreens={!isWeb}
       screenOptions={{ headerShown: false }}
       screenLayout={({ route, children }) => <TabScene params={route.params}>{children}</TabScene>}
       tabBar={(props) => <TabBar {...props} menu={menu} />}
@@ -69,7 +80,10 @@ export function Navigator(): ReactElement {
       onReady={SplashScreen.hide}
       documentTitle={{ formatter: () => t('common.productName') }}
     >
-      <Stack.Navigator screenOptions={{ headerShown: false }}>
+      <Stack.Navigator
+        screenOptions={stackOptions}
+        screenLayout={({ children }) => <Scene>{children}</Scene>}
+      >
         {screens.map(([name, component]) => (
           <Stack.Screen key={name} name={name} component={component} />
         ))}
