@@ -1,5 +1,5 @@
-import { FlashList } from '@shopify/flash-list';
-import { useEffect, useMemo, useState, type ReactElement, type ReactNode } from 'react';
+import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import { useEffect, useMemo, useRef, useState, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { PagedQuery } from '@/store';
 import { centredColumn, sizes, space } from '@/theme';
@@ -21,6 +21,8 @@ interface ListProps<Item> {
   footer?: ReactNode;
   onRefresh?: () => unknown;
   onEndReached?: () => void;
+  /** When it changes, as a search does, the list returns to its top. */
+  source?: string;
 }
 
 /** Any number of rows, of which only those near the screen are mounted. */
@@ -28,8 +30,13 @@ export function List<Item>(props: ListProps<Item>): ReactElement {
   const { items, renderItem, keyOf, columns = 1, header, footer, onRefresh, onEndReached } = props;
   // FlashList's own columns do not mirror on the web.
   const rows = useMemo(() => inRowsOf(columns, items), [columns, items]);
+  const list = useRef<FlashListRef<Item[]>>(null);
+  useEffect(() => {
+    list.current?.scrollToOffset({ offset: 0, animated: false });
+  }, [props.source]);
   return (
     <FlashList
+      ref={list}
       data={rows}
       keyExtractor={(row, index) => {
         const first = row[0] as Item & { id?: string };
@@ -88,6 +95,7 @@ export function PagedList<Item>({
     <List
       {...list}
       items={items}
+      source={query.url}
       onRefresh={query.refetch}
       onEndReached={() => setEndReachedAt(items.length)}
       header={

@@ -1,7 +1,8 @@
 import type { Instant, Page } from '@housing/domain';
+import type { Dispatch } from '@reduxjs/toolkit';
 import { createApi, type BaseQueryFn } from '@reduxjs/toolkit/query/react';
 import type { AxiosRequestConfig } from 'axios';
-import { isAnswered, type Failure } from '@/services/failure';
+import type { Failure, Outcome } from '@/services/failure';
 import { request } from '@/services/http';
 import { serverNow } from '@/services/serverClock';
 import { sessionToken } from '@/services/token';
@@ -18,21 +19,24 @@ export interface Dated<Body = unknown> {
   at: Instant;
 }
 
-interface Write {
-  config: AxiosRequestConfig;
-  changesData: boolean;
+/** Sends a request, and returns the user to sign-in if the server no longer knows them. */
+export async function requestInSession(
+  config: AxiosRequestConfig,
+  dispatch: Dispatch,
+): Promise<Outcome<unknown>> {
+  const sentToken = sessionToken.get();
+  const outcome = await request(config);
+  // A late 401 for an earlier session must not end the present one.
+  if (outcome.failure?.kind === 'signedOut' && sentToken && sentToken === sessionToken.get()) {
+    await sessionToken.forget();
+    dispatch(sessionExpired());
+  }
+  return outcome;
 }
 
 const baseQuery: BaseQueryFn<AxiosRequestConfig, unknown, Failure> = async (config, store) => {
-  const sentToken = sessionToken.get();
-  const { data, failure } = await request(config);
-  if (!failure) return { data };
-  // A late 401 for an earlier session must not end the present one.
-  if (failure.kind === 'signedOut' && sentToken && sentToken === sessionToken.get()) {
-    await sessionToken.forget();
-    store.dispatch(sessionExpired());
-  }
-  return { error: failure };
+  const { data, failure } = await requestInSession(config, store.dispatch);
+  return failure ? { error: failure } : { data };
 };
 
 const dated = <Body>(body: Body): Dated<Body> => ({ body, at: serverNow() });
@@ -60,12 +64,6 @@ export const api = createApi({
       infiniteQueryOptions: { initialPageParam: '', getNextPageParam: ({ body }) => body.next },
       transformResponse: dated<Page<unknown>>,
       providesTags: EVERYTHING,
-    }),
-    write: build.mutation<unknown, Write>({
-      query: ({ config }) => config,
-      // A refusal refreshes too: it often means that the screen was out of date.
-      invalidatesTags: (_, failure, { changesData }) =>
-        changesData && isAnswered(failure) ? EVERYTHING : [],
     }),
   }),
 });

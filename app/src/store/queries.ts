@@ -21,6 +21,7 @@ export interface Query<Data> {
 
 /** `data` is the first page, for the totals that it may carry. */
 export interface PagedQuery<Item, First = unknown> extends Query<First> {
+  url: string | undefined;
   items: Item[];
   hasMore: boolean;
   loadMore: () => void;
@@ -118,6 +119,7 @@ export function definePagedQuery<C extends Call>(
       ...useFreshness(result, options?.pollSeconds),
       data: pages?.[0]?.body as CallReply<C> | undefined,
       updatedAt: pages?.[0]?.at,
+      url: read === skipToken ? undefined : read.url,
       items,
       hasMore: result.hasNextPage,
       loadMore: () => {

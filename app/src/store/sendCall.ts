@@ -1,10 +1,10 @@
 import type { Call, CallInput, CallReply } from '@housing/domain';
 import { nanoid } from '@reduxjs/toolkit';
 import type { AxiosProgressEvent } from 'axios';
-import { isAnswered, type Failure, type Outcome } from '@/services/failure';
+import { isAnswered, type Outcome } from '@/services/failure';
 import type { PickedFile } from '@/services/fileTypes';
 import { requestFor } from '@/services/http';
-import { api } from './api';
+import { api, EVERYTHING, requestInSession } from './api';
 import type { AppThunk } from './state';
 
 export type SendInput<C extends Call> = CallInput<C> &
@@ -42,11 +42,12 @@ export function sendCall<C extends Call>(
     const report = ({ progress = 0 }: AxiosProgressEvent): void => onProgress?.(progress);
     if (call.upload) config.onUploadProgress = report;
 
-    const sending = api.endpoints.write.initiate({ config, changesData }, { track: false });
-    const { data, error } = await dispatch(sending);
-    if (error && !('kind' in error)) throw Object.assign(new Error(), error);
-    const failure = error as Failure | undefined;
-    if (isAnswered(failure)) unansweredKeys.delete(intent);
-    return failure ? { failure } : { data: data as SendReply<C> };
+    const outcome = await requestInSession(config, dispatch);
+    if (isAnswered(outcome.failure)) {
+      unansweredKeys.delete(intent);
+      // A refusal refreshes too: it often means that the screen was out of date.
+      if (changesData) dispatch(api.util.invalidateTags(EVERYTHING));
+    }
+    return outcome as Outcome<SendReply<C>>;
   };
 }

@@ -66,6 +66,7 @@ export function OptionSheet<Value>(
     >
       <List
         items={matches}
+        source={wanted}
         keyOf={(option) => String(option.value)}
         renderItem={renderOption}
         footer={nothing}

@@ -20,6 +20,7 @@ const saved = async () => (await AsyncStorage.getItem('persist:housing')) ?? '';
 
 test('a phone number typed in Arabic digits signs up, and the token rests in the keychain only', async () => {
   await openApp();
+  await screen.findByText(t('accounts.samples'));
   await fill(t('accounts.phone'), '٠٥٢ ١٢٣ ٤٥٦٧');
   await tap(t('accounts.sendCode'));
   await screen.findByText(t('accounts.codeSentTo'));
@@ -60,7 +61,7 @@ test('a 401 leads back to sign-in and drops the token', async () => {
   await openApp(manager);
   await manager.call(accountCalls.signOut, {});
   act(() => go.to('Colleagues'));
-  expect(await screen.findByText(t('accounts.sendCode'))).toBeOnTheScreen();
+  expect(await screen.findByText(t('accounts.samples'))).toBeOnTheScreen();
   expect(device.keychain.has('token')).toBe(false);
 });
 
@@ -73,7 +74,7 @@ test('signing out ends the session on the server and leaves nothing of the user'
   await screen.findByText(t('accounts.signOutMessage'));
   await tap(t('accounts.signOut'));
 
-  await screen.findByText(t('accounts.sendCode'));
+  await screen.findByText(t('accounts.samples'));
   expect(device.keychain.has('token')).toBe(false);
   await waitFor(async () => expect(await saved()).not.toContain(owner.user.name));
   await expect(owner.call(accountCalls.showProfile, {})).rejects.toThrow('401');
