@@ -34,7 +34,10 @@ test('after a restart offline, only the replies marked as kept are there, with t
   device.keychain.set('token', (await standIn.as('company-new')).token);
   const first = await start(useBoth);
   await waitFor(() =>
-    expect(first.result.current.value).toMatchObject({ kept: { data: {} }, other: { data: {} } }),
+    expect(first.result.current.value).toMatchObject({
+      kept: { data: expect.anything() },
+      other: { data: expect.anything() },
+    }),
   );
   const { data, updatedAt } = first.result.current.value.kept;
   await writtenToDisk();
