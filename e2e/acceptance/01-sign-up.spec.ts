@@ -1,0 +1,24 @@
+import { accountCalls } from '@housing/domain';
+import { expect, test } from '../support';
+import { registerCompany, signInByEmail } from '../support/signUp';
+
+test.use({ standInSettings: { empty: true } });
+
+test('from a new install, a user signs up as a company and completes onboarding', async ({
+  app,
+  t,
+  standIn,
+  page,
+  language,
+}) => {
+  await signInByEmail(app, standIn, 'salma@example.com');
+  await registerCompany(app, 'Red Sea Builders', '4030123456');
+  await expect(page.getByRole('tab', { name: t('menu.More') })).toBeVisible();
+
+  const token = await page.evaluate(() => localStorage.getItem('token'));
+  expect(await standIn.caller(token!)(accountCalls.showProfile, {})).toMatchObject({
+    role: 'company',
+    companyName: 'Red Sea Builders',
+    language,
+  });
+});
