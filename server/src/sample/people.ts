@@ -124,12 +124,22 @@ export function generatePeople(
   const pick = <Item>(items: Item[]): Item => items[draw(items.length)] as Item;
   const digits = (value: number, length: number): string => String(value).padStart(length, '0');
   const firstId = draw(BILLION);
-  return Array.from({ length: count }, (_, position) => {
-    const origin = pick(ORIGINS);
+  const usedNames = new Set<string>();
+
+  /** Namesakes appear only once an origin's names run short. */
+  function nameFrom(origin: (typeof ORIGINS)[number], triesLeft = 5): string {
     const given = pick(origin[gender].split(' '));
     const father = pick(origin.male.split(' ').filter((name) => name !== given));
+    const name = `${given} ${father} ${pick(origin.family.split(' '))}`;
+    if (usedNames.has(name) && triesLeft > 0) return nameFrom(origin, triesLeft - 1);
+    usedNames.add(name);
+    return name;
+  }
+
+  return Array.from({ length: count }, (_, position) => {
+    const origin = pick(ORIGINS);
     return {
-      name: `${given} ${father} ${pick(origin.family.split(' '))}`,
+      name: nameFrom(origin),
       idNumber: `2${digits((firstId + position * ID_STEP) % BILLION, 9)}`,
       nationality: origin.code,
       gender,

@@ -66,8 +66,7 @@ function delimiterOf(text: string): string | undefined {
 }
 
 export function readText(text: string): Sheet[] {
-  if (/^\s*(<|%PDF|\{\\rtf)|\0/.test(text.slice(0, 500)))
-    throw new Unreadable('rosterNotSpreadsheet');
+  if (/^\s*([<{]|%PDF)|\0\0/.test(text.slice(0, 500))) throw new Unreadable('rosterNotSpreadsheet');
   const lines = text.replace(/\r+\n?/g, '\n');
   const { data, errors } = Papa.parse<string[]>(lines, {
     delimiter: delimiterOf(lines),

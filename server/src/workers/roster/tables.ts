@@ -26,7 +26,7 @@ function isHeader({ cells }: Row): boolean {
 function isRemark({ cells }: Row): boolean {
   const filled = cells.filter(Boolean);
   if (filled.some((cell) => TOTAL.test(wordsOf(cell).join(' ')))) return true;
-  return filled.length === 1 && /\p{L}.*[\d:=]|^[#*]/u.test(filled.join());
+  return filled.length === 1 && /\p{L}.*[\d:=]|^[#*`=]/u.test(filled.join());
 }
 
 /** Where no heading is known, a full line of words just above the first worker is still one. */
