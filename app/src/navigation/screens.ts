@@ -1,4 +1,5 @@
 import { accountScreens, newcomerScreens, signInScreens } from '@/features/accounts/screens';
+import { workerScreens } from '@/features/workers/screens';
 import type { ScreenTable } from './params';
 
 /** The first of each table is where its users start. */
@@ -10,4 +11,5 @@ export const onboardingScreens: ScreenTable = newcomerScreens;
 
 export const signedInScreens: ScreenTable = {
   ...accountScreens,
+  ...workerScreens,
 };

@@ -46,6 +46,7 @@ export const importedWorkerSchema = z.object({
   nationality: z.string(),
   phone: z.string().nullable(),
   outcome: importOutcomeSchema,
+  /** Listed in a dry run only. */
   changes: z.array(
     z.object({ field: rosterFieldSchema, from: z.string().nullable(), to: z.string().nullable() }),
   ),
@@ -58,7 +59,7 @@ export const importReportSchema = z.object({
   workers: z.array(importedWorkerSchema),
   archived: z.array(importedWorkerSchema),
   refused: z.array(refusedRowSchema),
-  /** How many new workers have no gender in their row. Without `gender` they are refused. */
+  /** How many of the refused rows lack only a gender, which the `gender` option would give. */
   withoutGender: z.int(),
 });
 export type ImportReport = z.infer<typeof importReportSchema>;

@@ -1,0 +1,119 @@
+import type { WorkerCounts, WorkerFilter } from '@housing/domain';
+import { type ReactElement, useState } from 'react';
+import { Button, type EmptyStateProps, PagedList, Row, Screen, Text } from '@/components';
+import { useSelection } from '@/hooks';
+import { t } from '@/i18n';
+import { go } from '@/navigation/go';
+import type { ScreenProps } from '@/navigation/params';
+import { useMatchingIds, useWorkerCounts, useWorkers, useWorkersExport } from '../api';
+import { BulkActions } from '../components/BulkActions';
+import { WorkerCard } from '../components/WorkerCard';
+import { WorkerFilters } from '../components/WorkerFilters';
+
+/** A list this short is taken in at a glance, so it gets no search, filters or checkboxes. */
+const FEW = 10;
+
+const importList = { label: t('workers.import'), onPress: () => go.to('ImportWorkers') };
+
+function headCountOf({ statuses }: WorkerCounts): number {
+  return statuses.noBed + statuses.notArrived + statuses.in + statuses.onLeave;
+}
+
+function emptyState(isFiltered: boolean, showEveryone: () => void): EmptyStateProps {
+  return isFiltered
+    ? {
+        icon: 'search',
+        title: t('common.noMatches'),
+        hint: t('common.noMatchesHint'),
+        action: { kind: 'tonal', label: t('workers.showEveryone'), onPress: showEveryone },
+      }
+    : {
+        icon: 'people',
+        title: t('workers.emptyTitle'),
+        hint: t('workers.emptyHint'),
+        action: importList,
+      };
+}
+
+export function WorkersScreen({ route: { params } }: ScreenProps<'Workers'>): ReactElement {
+  const selection = useSelection();
+  const [filter, setFilter] = useState<WorkerFilter>({ ...params });
+
+  /** A selection may be gathered over several searches, but never outlives its filter. */
+  function changeFilter(next: WorkerFilter): void {
+    const groups = ['status', 'propertyId', 'crew'] as const;
+    if (groups.some((group) => next[group] !== filter[group])) selection.clear();
+    setFilter(next);
+  }
+
+  const list = useWorkers(filter);
+  const counts = useWorkerCounts().data;
+  const matchingIds = useMatchingIds();
+  const workbook = useWorkersExport();
+
+  const total = list.data?.total ?? 0;
+  const headCount = counts ? headCountOf(counts) : total;
+  const isFiltered = Object.values(filter).some(Boolean);
+  const isSelecting = selection.ids.length > 0;
+  const canSelect = filter.status !== 'left';
+  const hasCheckboxes = canSelect && (headCount > FEW || isSelecting);
+  const needsFilters = headCount > FEW || isFiltered || Boolean(counts?.statuses.left);
+
+  async function selectAll(): Promise<void> {
+    const reply = await matchingIds.run(filter);
+    if (reply) selection.replace(reply.ids);
+  }
+
+  return (
+    <Screen
+      list
+      title={t('workers.title')}
+      subtitle={isFiltered && headCount > 0 ? t('common.workers', { count: headCount }) : undefined}
+      actions={[
+        { icon: 'cloud-upload-outline', ...importList },
+        total > 0 && {
+          icon: 'download-outline',
+          label: t('workers.export'),
+          busy: workbook.isFetching,
+          onPress: () => void workbook.open(filter, 'workers.xlsx'),
+        },
+      ]}
+      toolbar={
+        counts &&
+        needsFilters && <WorkerFilters counts={counts} filter={filter} onChange={changeFilter} />
+      }
+      add={isSelecting ? undefined : { label: t('workers.add'), onPress: () => go.to('AddWorker') }}
+      footer={isSelecting && <BulkActions selection={selection} />}
+    >
+      <PagedList
+        query={list}
+        empty={emptyState(isFiltered, () => changeFilter({}))}
+        header={
+          total > 0 && (
+            <Row>
+              <Text variant="label" ink="second" aria-live="polite" grow>
+                {t(isFiltered ? 'workers.matching' : 'common.workers', { count: total })}
+              </Text>
+              {canSelect && (
+                <Button
+                  kind="text"
+                  small
+                  label={t('common.selectAll')}
+                  busy={matchingIds.isSending}
+                  onPress={selectAll}
+                />
+              )}
+            </Row>
+          )
+        }
+        renderItem={(worker) => (
+          <WorkerCard
+            worker={worker}
+            selection={hasCheckboxes ? selection : undefined}
+            showsProperty={(counts?.properties.length ?? 0) > 1 && !filter.propertyId}
+          />
+        )}
+      />
+    </Screen>
+  );
+}
