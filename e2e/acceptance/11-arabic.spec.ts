@@ -43,7 +43,7 @@ test('a signed-in manager switches to Arabic, and every tab is mirrored and in A
   const tabs = page.getByRole('tab');
   await expect(tabs.last()).toHaveAccessibleName(arabic('menu.More'));
   expect(await leftOf(tabs.first())).toBeGreaterThan(await leftOf(tabs.last()));
-  const ownWords = `${manager.user.name} ${manager.user.companyName}`;
+  const ownWords = `${manager.user.name} ${manager.user.companyName} ${manager.user.email} English`;
   for (const tab of await tabs.all()) {
     await app.tap(tab);
     await expect(page.getByRole('progressbar', { name: arabic('common.loading') })).toHaveCount(0);

@@ -53,9 +53,9 @@ export function useCallForm<Values extends FieldValues, Checked, Reply>({
 
   function showErrors(fields: Record<string, string>): void {
     const errors = Object.entries(fields);
-    const shown = errors.filter(([name]) => shownFields.has(name));
-    shown.forEach(([name, text], index) =>
-      form.setError(name as Path<Values>, { message: text }, { shouldFocus: index === 0 }),
+    const shown = [...shownFields].filter((name) => name in fields);
+    shown.forEach((name, index) =>
+      form.setError(name as Path<Values>, { message: fields[name] }, { shouldFocus: index === 0 }),
     );
     setMessage(errors.find(([name]) => !shownFields.has(name))?.[1]);
   }
