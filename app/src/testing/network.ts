@@ -1,5 +1,5 @@
 import { readFileSync } from 'node:fs';
-import axios, { AxiosError, type AxiosAdapter } from 'axios';
+import axios, { AxiosError, type AxiosAdapter, type AxiosResponse } from 'axios';
 import { File } from 'expo-file-system';
 import { device } from './device';
 
@@ -19,19 +19,26 @@ function acceptFileUris(): void {
   globalThis.FormData = Upload;
 }
 
+function withArrayBuffer(reply: AxiosResponse): AxiosResponse {
+  return Buffer.isBuffer(reply.data)
+    ? { ...reply, data: new Uint8Array(reply.data).buffer }
+    : reply;
+}
+
 const phoneNetwork: AxiosAdapter = async (config) => {
   const { network } = device;
   const lost = new AxiosError('Network Error', AxiosError.ERR_NETWORK, config);
   if (!network.isConnected) throw lost;
   network.sent.push({ method: config.method, url: config.url, headers: { ...config.headers } });
-  const reply = await overHttp({ ...config, proxy: false });
+  const reply = await overHttp({ ...config, proxy: false }).catch((error: AxiosError) => {
+    error.response &&= withArrayBuffer(error.response);
+    throw error;
+  });
   if (network.losesNextReply && config.method !== 'get') {
     network.losesNextReply = false;
     throw lost;
   }
-  return Buffer.isBuffer(reply.data)
-    ? { ...reply, data: new Uint8Array(reply.data).buffer }
-    : reply;
+  return withArrayBuffer(reply);
 };
 
 export function installPhoneNetwork(): void {
