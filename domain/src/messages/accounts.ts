@@ -14,7 +14,7 @@ export const accountMessages = catalogue(
     cannotRemoveSelf: 'Ask a colleague to remove you.',
     lastLead: 'Make someone else a lead first: there must always be one.',
     colleagueInvited:
-      '{{name}} invited you to manage housing for {{company}}. Sign in to Worker Housing with this address to accept.',
+      'You are invited to manage housing for {{company}}. Sign in to Worker Housing with this address to accept.',
   },
   {
     addressRequired: 'أدخل رقم الجوال أو البريد الإلكتروني.',
@@ -28,6 +28,6 @@ export const accountMessages = catalogue(
     cannotRemoveSelf: 'اطلب من أحد زملائك إزالتك.',
     lastLead: 'عيّن مشرفًا آخر أولًا، إذ يجب أن يبقى مشرف واحد على الأقل.',
     colleagueInvited:
-      'دعاك {{name}} لإدارة السكن لدى {{company}}. سجّل الدخول إلى سكن العمال بوسيلة التواصل هذه لقبول الدعوة.',
+      'أنت مدعو لإدارة السكن لدى {{company}}. سجّل الدخول إلى سكن العمال بوسيلة التواصل هذه لقبول الدعوة.',
   },
 );

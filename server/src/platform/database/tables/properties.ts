@@ -1,0 +1,61 @@
+import type { City, Day, Gender, Id, Instant } from '@housing/domain';
+import type { Generated, GeneratedAlways } from 'kysely';
+import type { Json } from './columns';
+
+export interface PriceColumns {
+  bedRateHalalas: number;
+  fees: Json<{ name: string; amountHalalas: number }[]>;
+  perBedHalalas: number;
+}
+
+export interface PropertyTables {
+  properties: {
+    id: GeneratedAlways<Id>;
+    ownerId: Id;
+    name: string;
+    city: City;
+    district: string;
+    address: string;
+    lat: number;
+    lon: number;
+    licenceNo: string;
+    licenceExpiry: Day;
+    status: 'draft' | 'review' | 'live' | 'rejected' | 'suspended';
+    rejectReason: string | null;
+    amenities: string[];
+    genderDesignation: Gender;
+    bedCount: GeneratedAlways<number>;
+    freeBeds: GeneratedAlways<number>;
+    createdAt: Instant;
+  };
+  rooms: {
+    id: GeneratedAlways<Id>;
+    propertyId: Id;
+    label: string;
+    position: number;
+    bedCount: number;
+  };
+  beds: {
+    id: GeneratedAlways<Id>;
+    roomId: Id;
+    propertyId: Id;
+    label: string;
+    position: number;
+    outOfService: Generated<boolean>;
+  };
+  prices: PriceColumns & { propertyId: Id; effectiveFrom: Day };
+  propertyPhotos: {
+    id: GeneratedAlways<Id>;
+    propertyId: Id;
+    fileKey: string;
+    thumbnailKey: string;
+  };
+  ratings: {
+    id: GeneratedAlways<Id>;
+    workerId: Id;
+    propertyId: Id;
+    month: string;
+    stars: number;
+    comment: string | null;
+  };
+}

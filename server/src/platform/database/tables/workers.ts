@@ -1,0 +1,19 @@
+import type { Gender, Id, Instant } from '@housing/domain';
+import type { GeneratedAlways } from 'kysely';
+
+export interface WorkerTables {
+  workers: {
+    id: GeneratedAlways<Id>;
+    companyId: Id;
+    userId: Id | null;
+    name: string;
+    searchName: string;
+    idNumber: string;
+    nationality: string;
+    gender: Gender;
+    phone: string | null;
+    crew: string | null;
+    createdAt: Instant;
+    archivedAt: Instant | null;
+  };
+}

@@ -1,0 +1,34 @@
+import type { MessageCode, MessageValues } from '@housing/domain';
+
+interface RefusalDetails {
+  values?: MessageValues;
+  /** The input field that the message belongs beside. */
+  field?: string;
+}
+
+/** An expected "no". The HTTP layer words it in the caller's language. */
+export class Refusal extends Error {
+  constructor(
+    readonly status: number,
+    readonly code: MessageCode,
+    readonly details: RefusalDetails = {},
+  ) {
+    super(code);
+  }
+}
+
+/** Input that its schema refused, with a worded message per field. */
+export class InvalidInput extends Error {
+  constructor(readonly fields: Record<string, string>) {
+    super('inputInvalid');
+  }
+}
+
+export function refuse(code: MessageCode, details?: RefusalDetails): Refusal {
+  return new Refusal(422, code, details);
+}
+
+/** Also the answer for a record that belongs to someone else. */
+export function notFound(): Refusal {
+  return new Refusal(404, 'notFound');
+}

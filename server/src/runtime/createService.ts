@@ -1,0 +1,65 @@
+import fs from 'node:fs/promises';
+import { serviceCalls } from '@housing/domain';
+import type { FastifyInstance } from 'fastify';
+import { sql } from 'kysely';
+import { identify } from '../accounts/sessions';
+import { allRoutes } from '../operations/allRoutes';
+import { timedRules } from '../operations/timedRules';
+import type { Clock } from '../platform/clock';
+import { workAt, type Resources, type Work } from '../platform/context';
+import type { Database } from '../platform/database/connect';
+import { route, type Route } from '../platform/http/route';
+import { createCourier, type Courier } from '../platform/senders/courier';
+import type { Sender } from '../platform/senders/sender';
+import { createSweep, type Sweep } from '../platform/sweep';
+import { signInAsSample } from '../sample/accounts';
+import { createHttpApp, type HttpOptions } from './createHttpApp';
+
+export interface ServiceOptions extends Pick<HttpOptions, 'webFolder' | 'logger'> {
+  /** Already migrated. The caller closes it, after the service. */
+  database: Database;
+  filesFolder: string;
+  clock: Clock;
+  sender: Sender;
+  sampleData: boolean;
+}
+
+export interface Service {
+  http: FastifyInstance;
+  routes: Route[];
+  courier: Courier;
+  sweep: Sweep;
+  /** Work at the present time, for what does not come through HTTP. */
+  work: () => Work;
+}
+
+function serviceRoutes(sampleData: boolean): Route[] {
+  const health = route(serviceCalls.health, async ({ db, now }) => {
+    await sql`select 1`.execute(db);
+    return { status: 'ok' as const, sampleData, now };
+  });
+  return sampleData ? [health, route(serviceCalls.signInAsSample, signInAsSample)] : [health];
+}
+
+/** Puts the whole server together, ready to listen. */
+export async function createService(options: ServiceOptions): Promise<Service> {
+  const { database, filesFolder, clock, sender, sampleData } = options;
+  await fs.mkdir(filesFolder, { recursive: true, mode: 0o700 });
+
+  const { db } = database;
+  const onError = (error: unknown): void => http.log.error({ err: error }, 'message not sent');
+  const courier = createCourier({ db, clock, sender, onError });
+  const resources: Resources = { db, filesFolder, wakeCourier: () => void courier.deliver() };
+  const sweep = createSweep(resources, timedRules);
+  const work = (): Work => workAt(resources, clock.now());
+  const begin = async (): Promise<Work> => {
+    const begun = work();
+    await sweep.catchUp(begun.now);
+    return begun;
+  };
+
+  const routes = [...serviceRoutes(sampleData), ...allRoutes];
+  const http = await createHttpApp({ ...options, routes, gate: { begin, identify } });
+  http.addHook('onClose', courier.deliver);
+  return { http, routes, courier, sweep, work };
+}
