@@ -3,6 +3,7 @@ import { serveTasks } from '../../platform/background/serveTasks';
 import { readRoster, type Roster } from './readRoster';
 import { readFile, readText } from './sheets';
 import { Unreadable } from './unreadable';
+import { writeRoster } from './writeRoster';
 
 type Outcome = { roster: Roster } | { code: MessageCode; values: MessageValues };
 
@@ -17,7 +18,7 @@ async function read(source: Uint8Array | string, language: Language): Promise<Ou
   }
 }
 
-const tasks = { read };
+const tasks = { read, write: writeRoster };
 export type RosterTasks = typeof tasks;
 
 serveTasks(tasks);

@@ -1,0 +1,106 @@
+import {
+  type CallReply,
+  type Id,
+  idSchema,
+  labelOrder,
+  type PageInput,
+  type workerCalls,
+  type WorkerCounts,
+  type WorkerFilter,
+  type WorkerStatus,
+} from '@housing/domain';
+import { sql } from 'kysely';
+import { z } from 'zod';
+import type { Context } from '../platform/context';
+import { countWhere } from '../platform/database/expressions';
+import { readCursor, toPage } from '../platform/database/paging';
+import { matchingWorkers } from './matchingWorkers';
+import {
+  companyInScope,
+  isOpenAssignmentOf,
+  statusOfAssignment,
+  workerColumns,
+} from './workerQueries';
+
+type Viewer = Context<'company' | 'staff'>;
+
+const cursorSchema = z.tuple([z.string().regex(/^[^\0]*$/), idSchema]);
+
+export async function listWorkers(
+  viewer: Viewer,
+  input: WorkerFilter & PageInput,
+): Promise<CallReply<typeof workerCalls.list>> {
+  const after = readCursor(input, cursorSchema);
+  const { matching } = await matchingWorkers(viewer, input);
+  const remaining = after
+    ? matching.where(sql<boolean>`(search_name, id) > (${after[0]}, ${after[1]})`)
+    : matching;
+  const rows = await remaining
+    .select([...workerColumns, 'searchName'])
+    .orderBy('searchName')
+    .orderBy('id')
+    .limit(input.limit + 1)
+    .execute();
+  const page = toPage(rows, input, ({ searchName, id }) => [searchName, id]);
+  if (!after && !page.next) return { ...page, total: rows.length };
+  return {
+    ...page,
+    ...(await matching.select(countWhere().as('total')).executeTakeFirstOrThrow()),
+  };
+}
+
+export async function listWorkerIds(viewer: Viewer, filter: WorkerFilter): Promise<{ ids: Id[] }> {
+  const { matching } = await matchingWorkers(viewer, filter);
+  const rows = await matching.select('id').orderBy('searchName').orderBy('id').execute();
+  return { ids: rows.map(({ id }) => id) };
+}
+
+function totalOf(groups: { count: number }[]): number {
+  return groups.reduce((total, { count }) => total + count, 0);
+}
+
+function byName(left: { name: string }, right: { name: string }): number {
+  return labelOrder(left.name) < labelOrder(right.name) ? -1 : 1;
+}
+
+export async function countWorkers(
+  { db, caller }: Viewer,
+  scope: { companyId?: Id },
+): Promise<WorkerCounts> {
+  const companyId = companyInScope(caller, scope.companyId);
+  const crews = await db
+    .selectFrom('workers')
+    .select(['crew', sql<boolean>`archived_at is not null`.as('left'), countWhere().as('count')])
+    .where('companyId', '=', companyId)
+    .groupBy(['crew', 'left'])
+    .execute();
+  const housed = await db
+    .selectFrom('assignments')
+    .select(['propertyId', statusOfAssignment.as('status'), countWhere().as('count')])
+    .select(sql<string>`(select name from properties where id = property_id)`.as('name'))
+    .where(isOpenAssignmentOf(companyId))
+    .groupBy(['propertyId', 'presence'])
+    .execute();
+
+  const current = crews.filter(({ left }) => !left);
+  const withStatus = (wanted: WorkerStatus): number =>
+    totalOf(housed.filter(({ status }) => status === wanted));
+  const propertyNames = new Map(housed.map(({ propertyId, name }) => [propertyId, name]));
+  return {
+    statuses: {
+      noBed: Math.max(0, totalOf(current) - totalOf(housed)),
+      notArrived: withStatus('notArrived'),
+      in: withStatus('in'),
+      onLeave: withStatus('onLeave'),
+      left: totalOf(crews) - totalOf(current),
+    },
+    crews: current.flatMap(({ crew, count }) => (crew ? { name: crew, count } : [])).sort(byName),
+    properties: [...propertyNames]
+      .map(([id, name]) => ({
+        id,
+        name,
+        count: totalOf(housed.filter((it) => it.propertyId === id)),
+      }))
+      .sort(byName),
+  };
+}
