@@ -82,10 +82,7 @@ export async function withdrawInvitation(
     .executeTakeFirstOrThrow(notFound);
 }
 
-export async function listMyInvitations({
-  db,
-  caller,
-}: Context<'newcomer'>): Promise<{
+export async function listMyInvitations({ db, caller }: Context<'newcomer'>): Promise<{
   items: { id: Id; companyId: Id; companyName: string }[];
   next: null;
 }> {

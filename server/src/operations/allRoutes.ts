@@ -1,5 +1,6 @@
 import { accountRoutes } from '../accounts/routes';
 import { noticeRoutes } from '../notices/routes';
 import type { Route } from '../platform/http/route';
+import { workerRoutes } from '../workers/routes';
 
-export const allRoutes: Route[] = [...noticeRoutes, ...accountRoutes];
+export const allRoutes: Route[] = [noticeRoutes, accountRoutes, workerRoutes].flat();

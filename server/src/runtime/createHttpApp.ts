@@ -32,7 +32,10 @@ async function serveWebApp(app: FastifyInstance, root: string): Promise<void> {
 
 export async function createHttpApp(options: HttpOptions): Promise<FastifyInstance> {
   const { routes, gate, clock, webFolder, logger } = options;
-  const app = Fastify({ logger, logController: new LogController({ disableRequestLogging: true }) });
+  const app = Fastify({
+    logger,
+    logController: new LogController({ disableRequestLogging: true }),
+  });
   await app.register(multipart);
   await app.register(helmet, {
     contentSecurityPolicy: {

@@ -1,13 +1,14 @@
 import { inTransaction, type Work } from '../platform/context';
 import { addCast } from './accounts';
 import { timeTravel, type Scene } from './scene';
+import { addSampleWorkers } from './workers';
 
 /** Builds the sample data through the real rules, relative to now, whole or not at all. */
 export function addSampleData(outer: Work): Promise<void> {
   return inTransaction(outer, async (work) => {
     const daysAgo = timeTravel(work);
     const scene: Scene = { ...(await addCast(daysAgo(80))), daysAgo };
-    void scene;
+    await addSampleWorkers(scene);
     await work.db.deleteFrom('outbox').execute();
   });
 }
