@@ -1,1 +1,4 @@
-export {};
+export * from './bedChoice';
+export * from './calls';
+export * from './schemas';
+export * from './terms';
