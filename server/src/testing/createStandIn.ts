@@ -17,11 +17,19 @@ export interface StandIn extends Service {
   close: () => Promise<void>;
 }
 
+interface StandInOptions {
+  webFolder?: string;
+  openDatabase?: () => Promise<Database>;
+}
+
 /** The real server on a throwaway database, with a standing clock and a sender that only keeps. */
-export async function createStandIn(start: Instant, webFolder?: string): Promise<StandIn> {
+export async function createStandIn(
+  start: Instant,
+  { webFolder, openDatabase = openThrowawayDatabase }: StandInOptions = {},
+): Promise<StandIn> {
   let now = start;
   const sent: Message[] = [];
-  const database = await openThrowawayDatabase();
+  const database = await openDatabase();
   const filesFolder = await fs.mkdtemp(path.join(os.tmpdir(), 'worker-housing-'));
   const service = await createService({
     database,

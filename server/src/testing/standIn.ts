@@ -9,10 +9,9 @@ import { createStandIn } from './createStandIn';
 const { PORT = '4000', NOW = systemClock.now(), EMPTY } = process.env;
 const webFolder = fileURLToPath(new URL('../../../app/dist/web', import.meta.url));
 
-const standIn = await createStandIn(
-  instantField.parse(NOW),
-  fs.existsSync(webFolder) ? webFolder : undefined,
-);
+const standIn = await createStandIn(instantField.parse(NOW), {
+  webFolder: fs.existsSync(webFolder) ? webFolder : undefined,
+});
 await (EMPTY ? addFirstLead(standIn.work()) : addSampleData(standIn.work()));
 await standIn.database.pool.query('analyze');
 const address = await standIn.http.listen({ host: '127.0.0.1', port: Number(PORT) });

@@ -1,0 +1,16 @@
+import fs from 'node:fs';
+import os from 'node:os';
+import path from 'node:path';
+import { expect, it, vi } from 'vitest';
+import { openEmbedded } from './embedded';
+
+it('flushes every commit to disk', async () => {
+  const folder = fs.mkdtempSync(path.join(os.tmpdir(), 'worker-housing-'));
+  const { pool, close } = await openEmbedded(path.join(folder, 'database'));
+  await pool.query('create table numbers (n integer)');
+  const fsync = vi.spyOn(fs, 'fsyncSync');
+  for (let n = 0; n < 20; n++) await pool.query('insert into numbers values ($1)', [n]);
+  expect(fsync.mock.calls.length).toBeGreaterThanOrEqual(20);
+  await close();
+  fs.rmSync(folder, { recursive: true });
+});
