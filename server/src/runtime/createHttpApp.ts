@@ -17,6 +17,8 @@ export interface HttpOptions {
   /** The web build of the app, served under /app. */
   webFolder?: string;
   logger?: FastifyServerOptions['logger'];
+  /** The addresses of proxies whose X-Forwarded-For is believed, comma-separated. */
+  trustProxy?: string;
 }
 
 async function serveWebApp(app: FastifyInstance, root: string): Promise<void> {
@@ -31,7 +33,7 @@ async function serveWebApp(app: FastifyInstance, root: string): Promise<void> {
 }
 
 export async function createHttpApp(options: HttpOptions): Promise<FastifyInstance> {
-  const { routes, gate, clock, webFolder, logger } = options;
+  const { routes, gate, clock, webFolder, logger, trustProxy } = options;
   const app = Fastify({
     logger,
     logController: new LogController({ disableRequestLogging: true }),

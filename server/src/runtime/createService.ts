@@ -15,7 +15,7 @@ import { createSweep, type Sweep } from '../platform/sweep';
 import { signInAsSample } from '../sample/accounts';
 import { createHttpApp, type HttpOptions } from './createHttpApp';
 
-export interface ServiceOptions extends Pick<HttpOptions, 'webFolder' | 'logger'> {
+export interface ServiceOptions extends Pick<HttpOptions, 'webFolder' | 'logger' | 'trustProxy'> {
   /** Already migrated. The caller closes it, after the service. */
   database: Database;
   filesFolder: string;

@@ -1,0 +1,30 @@
+// Makes dist/: the command, one file per background task, and the web app with gzipped copies.
+import fs from 'node:fs';
+import path from 'node:path';
+import { gzipSync } from 'node:zlib';
+import { build } from 'esbuild';
+
+const { dependencies } = JSON.parse(fs.readFileSync('package.json', 'utf8'));
+const filesUnder = (folder) =>
+  fs.readdirSync(folder, { recursive: true }).map((name) => path.join(folder, name));
+
+const tasks = filesUnder('server/src')
+  .filter((file) => file.endsWith('.task.ts') && !file.includes('fixtures'))
+  .map((file) => ({ in: file, out: path.basename(file, '.ts') }));
+
+fs.rmSync('dist', { recursive: true, force: true });
+fs.cpSync('app/dist/web', 'dist/web', { recursive: true });
+for (const file of filesUnder('dist/web').filter((name) => /\.(js|ttf)$/.test(name))) {
+  fs.writeFileSync(`${file}.gz`, gzipSync(fs.readFileSync(file), { level: 9 }));
+}
+await build({
+  entryPoints: [{ in: 'server/src/cli/main.ts', out: 'worker-housing' }, ...tasks],
+  outdir: 'dist',
+  bundle: true,
+  splitting: true,
+  platform: 'node',
+  format: 'esm',
+  target: 'node20',
+  external: Object.keys(dependencies),
+  logLevel: 'warning',
+});
