@@ -1,0 +1,85 @@
+import { daysBetween, percentOf, type BedFigures, type Dashboard } from '@housing/domain';
+import { sql } from 'kysely';
+import type { Context } from '../../platform/context';
+import { countWhere } from '../../platform/database/expressions';
+import { tallyContracts, type ContractTally } from './contractTallies';
+
+const ENDING_SOON_DAYS = 14;
+
+const isHeld = ({ status }: ContractTally): boolean => status === 'requested';
+
+function sum(contracts: ContractTally[], count: (contract: ContractTally) => number): number {
+  return contracts.reduce((total, contract) => total + count(contract), 0);
+}
+
+function bedFigures(contracts: ContractTally[]): BedFigures {
+  const heldBeds = sum(contracts.filter(isHeld), ({ beds }) => beds);
+  const bookedBeds = sum(contracts, ({ beds }) => beds) - heldBeds;
+  const assignedBeds = sum(contracts, ({ assigned }) => assigned);
+  const occupiedBeds = sum(contracts, ({ occupied }) => occupied);
+  return {
+    bookedBeds,
+    assignedBeds,
+    freeBeds: bookedBeds - assignedBeds,
+    occupiedBeds,
+    occupancyPercent: percentOf(occupiedBeds, bookedBeds),
+    heldBeds,
+  };
+}
+
+function idleBedsOf({ status, beds, assigned, emptyLeavingBeds }: ContractTally): number {
+  return status === 'active' ? beds - assigned - emptyLeavingBeds : 0;
+}
+
+function propertyRows(contracts: ContractTally[]): Dashboard['properties'] {
+  const onePerProperty = new Map(contracts.map((contract) => [contract.propertyId, contract]));
+  return [...onePerProperty.values()]
+    .map(({ propertyId: id, propertyName: name, city }) => ({
+      id,
+      name,
+      city,
+      ...bedFigures(contracts.filter(({ propertyId }) => propertyId === id)),
+    }))
+    .sort((one, other) => other.bookedBeds - one.bookedBeds || Number(one.id) - Number(other.id));
+}
+
+export async function showDashboard(context: Context<'company'>): Promise<Dashboard> {
+  const { db, caller, now, today } = context;
+  const contracts = await tallyContracts(context);
+  const counts = await db
+    .selectFrom('maintenanceRequests')
+    .where('companyId', '=', caller.companyId)
+    .where('resolvedAt', 'is', null)
+    .select([
+      countWhere().as('openRequests'),
+      countWhere(sql`due_at <= ${now}`).as('overdueRequests'),
+      sql<number>`(
+        select count(*)::int from workers
+        where company_id = ${caller.companyId} and archived_at is null
+      )`.as('workers'),
+    ])
+    .executeTakeFirstOrThrow();
+
+  const figures = bedFigures(contracts);
+  const active = contracts.filter((contract) => !isHeld(contract));
+  return {
+    ...figures,
+    ...counts,
+    activeContracts: active.length,
+    workersWithoutBed: counts.workers - figures.assignedBeds,
+    workersNotArrived: sum(active, ({ startDate, expected }) =>
+      startDate <= today ? expected : 0,
+    ),
+    idleBeds: sum(active, idleBedsOf),
+    idleMonthlyHalalas: sum(active, (contract) => idleBedsOf(contract) * contract.perBedHalalas),
+    endingContracts: active
+      .filter(({ lastDay }) => daysBetween(today, lastDay) <= ENDING_SOON_DAYS)
+      .map(({ id, propertyName, lastDay, beds }) => ({
+        id,
+        propertyName,
+        lastDay,
+        bedCount: beds,
+      })),
+    properties: propertyRows(contracts),
+  };
+}
