@@ -4,7 +4,9 @@ import { inTransaction } from '../platform/context';
 import { Refusal } from '../platform/refusal';
 import { createRemoteSender } from '../platform/senders/remoteSender';
 import { terminalSender } from '../platform/senders/sender';
-import { openStore } from '../runtime/openStore';
+import { backUp } from '../runtime/backup/backUp';
+import { restore } from '../runtime/backup/restore';
+import { openStore, type Store } from '../runtime/openStore';
 import { runServer } from '../runtime/runServer';
 import { readSettings } from '../runtime/settings';
 
@@ -25,19 +27,33 @@ export function serve(): Promise<void> {
   return runServer(settings, { sampleData: false, sender });
 }
 
+async function withRealStore(use: (store: Store) => Promise<unknown>): Promise<void> {
+  const store = await openStore(readSettings(process.env), false);
+  try {
+    await use(store);
+  } catch (error) {
+    throw error instanceof Refusal ? new Error(translate('en', error.code)) : error;
+  } finally {
+    await store.database.close();
+  }
+}
+
 export async function addLead(options: object): Promise<void> {
   const { value, fields } = checkInput(staffCalls.add.input, { ...options, isLead: true }, 'en');
   if (fields) {
     const problems = Object.entries(fields).map(([name, message]) => `--${name}: ${message}`);
     throw new Error(problems.join('\n'));
   }
-  const { database, work } = await openStore(readSettings(process.env), false);
-  try {
-    await inTransaction(work, (open) => enrolStaff(open, value));
-    console.log(`${value.name} can now sign in as a staff lead.`);
-  } catch (error) {
-    throw error instanceof Refusal ? new Error(translate('en', error.code)) : error;
-  } finally {
-    await database.close();
-  }
+  await withRealStore(({ work }) => inTransaction(work, (open) => enrolStaff(open, value)));
+  console.log(`${value.name} can now sign in as a staff lead.`);
+}
+
+export async function backUpTo(folder: string): Promise<void> {
+  await withRealStore((store) => backUp(store, folder));
+  console.log(`Backed up to ${folder}.`);
+}
+
+export async function restoreFrom(folder: string): Promise<void> {
+  await withRealStore((store) => restore(store, folder));
+  console.log(`Restored from ${folder}.`);
 }

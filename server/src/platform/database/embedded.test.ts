@@ -14,3 +14,11 @@ it('flushes every commit to disk', async () => {
   await close();
   fs.rmSync(folder, { recursive: true });
 });
+
+it("refuses another PostgreSQL major's folder and leaves it untouched", async () => {
+  const folder = fs.mkdtempSync(path.join(os.tmpdir(), 'worker-housing-'));
+  fs.writeFileSync(path.join(folder, 'PG_VERSION'), '18\n');
+  await expect(openEmbedded(folder)).rejects.toThrow('PostgreSQL 18');
+  expect(fs.readdirSync(folder)).toEqual(['PG_VERSION']);
+  fs.rmSync(folder, { recursive: true });
+});
