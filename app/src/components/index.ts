@@ -26,6 +26,7 @@ export * from './sheets/ConfirmSheet';
 export { UnderSheets } from './sheets/openSheets';
 export * from './sheets/Sheet';
 export * from './Skeleton';
+export * from './SkippedSheet';
 export * from './Tappable';
 export * from './Text';
 export * from './ToastLayer';

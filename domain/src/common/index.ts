@@ -1,3 +1,4 @@
+export * from './bulk';
 export * from './calendar';
 export * from './call';
 export * from './fields';

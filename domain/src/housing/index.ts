@@ -1,1 +1,3 @@
-export {};
+export * from './calls';
+export * from './planBeds';
+export * from './schemas';
