@@ -1,4 +1,5 @@
 import { accountRoutes } from '../accounts/routes';
+import { assignmentRoutes } from '../housing/assignmentRoutes';
 import { noticeRoutes } from '../notices/routes';
 import type { Route } from '../platform/http/route';
 import { workerRoutes } from '../workers/routes';
@@ -8,5 +9,6 @@ export const allRoutes: Route[] = [
   noticeRoutes,
   accountRoutes,
   workerRoutes,
+  assignmentRoutes,
   dashboardRoutes,
 ].flat();
