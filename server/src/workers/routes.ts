@@ -3,6 +3,7 @@ import { route } from '../platform/http/route';
 import { addWorker, editWorker, setCrew } from './editWorkers';
 import { exportWorkers } from './exportWorkers';
 import { importWorkers } from './importWorkers';
+import { inviteRoutes } from './invites/routes';
 import { countWorkers, listWorkerIds, listWorkers } from './listWorkers';
 import { showWorker } from './showWorker';
 
@@ -15,6 +16,7 @@ export const workerRoutes = [
   route(workerCalls.add, addWorker),
   route(workerCalls.edit, editWorker),
   route(workerCalls.setCrew, setCrew),
+  ...inviteRoutes,
 
   route(
     rosterCalls.importFile,

@@ -1,4 +1,4 @@
-import type { Id, WorkerRow, WorkerStatus } from '@housing/domain';
+import type { Day, Id, WorkerRow, WorkerStatus } from '@housing/domain';
 import { type RawBuilder, sql } from 'kysely';
 import type { Caller } from '../platform/context';
 import { refuse } from '../platform/refusal';
@@ -35,6 +35,13 @@ export const bedOfAssignment = sql<NonNullable<WorkerRow['bed']>>`(
     'bedLabel', beds.label
   )
   from beds where beds.id = assignments.bed_id
+)`;
+
+/** For a row of `assignments`. Follows renewal, cancellation and giving the bed back. */
+export const lastDayOfAssignment = sql<Day>`least(
+  (select last_day from contracts where id = assignments.contract_id),
+  (select leaves_on from contract_beds
+    where contract_id = assignments.contract_id and bed_id = assignments.bed_id)
 )`;
 
 const openAssignment = sql`from assignments where worker_id = workers.id and ended_at is null`;

@@ -16,4 +16,5 @@ export interface WorkerTables {
     createdAt: Instant;
     archivedAt: Instant | null;
   };
+  invites: { workerId: Id; codeHash: string; expiresAt: Instant; usedByInstallHash: string | null };
 }

@@ -18,4 +18,12 @@ create table workers (
 );
 create unique index workers_user on workers (user_id) where user_id is not null;
 create index workers_by_name on workers (company_id, search_name, id);
+
+create table invites (
+  worker_id bigint primary key references workers,
+  code_hash text not null unique,
+  -- First use brings this forward to the end of the time allowed for a retry.
+  expires_at timestamptz(3) not null,
+  used_by_install_hash text
+);
 `;

@@ -1,0 +1,102 @@
+import { INVITE_ALPHABET, inviteCalls } from '@housing/domain';
+import { describe, expect, test } from 'vitest';
+import { newCompany } from '../../testing/accounts';
+import { Client } from '../../testing/client';
+import { signInWorker } from '../../testing/invites';
+import { at, useTestServer } from '../../testing/testServer';
+import { addWorkers } from '../../testing/workers';
+
+const server = useTestServer();
+const { join, invite, planSlips, printSlips, showHome } = inviteCalls;
+
+async function invitedWorker(phone: string | null = null) {
+  const company = await newCompany(server);
+  const [id = ''] = await addWorkers(server, company, 1, { name: 'Rafiq Islam', phone });
+  return { company, id, code: (await company.call(invite, { id })).code };
+}
+
+async function joinOn(installId: string, code: string) {
+  const { token } = await server.visitor.call(join, { code, installId });
+  return new Client(server.visitor.url, token);
+}
+
+describe('an invite code', () => {
+  test('is read in lower case, with spaces and Arabic digits, and is not stored in clear', async () => {
+    const { code } = await invitedWorker();
+    expect(code).toMatch(new RegExp(`^[${INVITE_ALPHABET}]{8}$`));
+    const stored = await server.database.db.selectFrom('invites').selectAll().execute();
+    expect(JSON.stringify(stored)).not.toContain(code);
+    const typed = [...code.toLowerCase()]
+      .map((sign) => '٠١٢٣٤٥٦٧٨٩'[Number(sign)] ?? sign)
+      .join(' ');
+    const home = await (await joinOn('A', typed)).call(showHome);
+    expect(home).toEqual({ name: 'Rafiq Islam', companyName: 'Test Contracting', stay: null });
+  });
+
+  test('works once without an install, and for ten minutes with one', async () => {
+    const first = await invitedWorker();
+    await server.visitor.call(join, { code: first.code });
+    expect((await server.visitor.refusal(join, { code: first.code })).code).toBe('inviteCodeWrong');
+    const { code } = await invitedWorker();
+    await joinOn('A', code);
+    await server.travelTo(at('07-01 09:09'));
+    await joinOn('A', code);
+    await server.travelTo(at('07-01 09:10'));
+    expect((await server.visitor.refusal(join, { code, installId: 'A' })).status).toBe(422);
+  });
+
+  test('lasts fourteen days', async () => {
+    const [early, late] = [await invitedWorker(), await invitedWorker()];
+    await server.travelTo(at('07-15 08:59:59'));
+    await joinOn('A', early.code);
+    await server.travelTo(at('07-15 09:00'));
+    expect((await server.visitor.refusal(join, { code: late.code })).code).toBe('inviteCodeWrong');
+  });
+
+  test('is throttled after fifty failures, which successes do not add to', async () => {
+    const { code } = await invitedWorker();
+    await joinOn('A', code);
+    for (let tries = 0; tries < 50; tries++) {
+      expect((await server.visitor.refusal(join, { code: '00000000' })).status).toBe(422);
+    }
+    expect((await server.visitor.refusal(join, { code, installId: 'A' })).status).toBe(429);
+  });
+
+  test('is texted to a worker with a phone; a refused text keeps the old code', async () => {
+    const { company, id } = await invitedWorker('+966501234567');
+    const { code } = await company.call(invite, { id, send: true });
+    expect(await server.outbox()).toMatchObject([{ text: expect.stringContaining(code) }]);
+    const other = await invitedWorker();
+    expect((await other.company.refusal(invite, { id: other.id, send: true })).code).toBe(
+      'inviteNoPhone',
+    );
+    expect((await company.refusal(invite, { id: other.id })).status).toBe(404);
+    await joinOn('A', other.code);
+  });
+});
+
+test(
+  'slips skip those who are signed in and the workers of others',
+  { timeout: 60_000 },
+  async () => {
+    const { company, id, code } = await invitedWorker();
+    const [joinedId = ''] = await addWorkers(server, company, 1);
+    const joined = await signInWorker(server, company, joinedId);
+    const stranger = await invitedWorker();
+    const workerIds = [id, joinedId, stranger.id];
+    expect(await company.call(planSlips, { workerIds })).toEqual({
+      done: [{ workerId: id }],
+      skipped: [
+        { workerId: joinedId, reason: 'inviteSignedIn' },
+        { workerId: stranger.id, reason: 'notFound' },
+      ],
+    });
+    expect((await company.call(printSlips, { workerIds })).toString('latin1', 0, 5)).toBe('%PDF-');
+    expect((await server.visitor.refusal(join, { code })).code).toBe('inviteCodeWrong');
+    expect((await joined.send(showHome)).status).toBe(200);
+    await joinOn('A', stranger.code);
+    expect((await company.refusal(printSlips, { workerIds: [joinedId] })).code).toBe(
+      'inviteNobody',
+    );
+  },
+);
