@@ -90,6 +90,7 @@ test('selecting all acts on everyone who matches, not only those loaded', async 
   await app.page.getByRole('searchbox').fill('an');
   await expect(app.text(t('workers.matching', { count: matching }))).toBeVisible();
   await app.tap(t('common.selectAll'));
+  await app.tap(t('housing.moreActions'));
   await app.tap(t('workers.setCrew'));
   await app.field(t('workers.field.crew')).fill('Night shift');
   await app.tap(t('common.save'));

@@ -1,4 +1,5 @@
 import { accountScreens, newcomerScreens, signInScreens } from '@/features/accounts/screens';
+import { housingScreens } from '@/features/housing/screens';
 import { workerScreens } from '@/features/workers/screens';
 import type { ScreenTable } from './params';
 
@@ -12,4 +13,5 @@ export const onboardingScreens: ScreenTable = newcomerScreens;
 export const signedInScreens: ScreenTable = {
   ...accountScreens,
   ...workerScreens,
+  ...housingScreens,
 };

@@ -1,5 +1,13 @@
 import { z } from 'zod';
-import { call, idSchema, orBlank, pageFields, pageOf, selectionSchema } from '../common';
+import {
+  bulkSchema,
+  call,
+  idSchema,
+  orBlank,
+  pageFields,
+  pageOf,
+  selectionSchema,
+} from '../common';
 import { crewField, workerFormSchema } from './fields';
 import {
   workerCountsSchema,
@@ -71,9 +79,6 @@ export const workerCalls = {
     summary: 'Put workers in a crew, or in none',
     roles: ['company'],
     input: z.object({ workerIds: selectionSchema, crew: orBlank(crewField) }),
-    reply: z.object({
-      done: z.array(z.object({ workerId: idSchema })),
-      skipped: z.array(z.object({ workerId: idSchema, reason: z.string() })),
-    }),
+    reply: bulkSchema,
   }),
 };

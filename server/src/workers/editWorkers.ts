@@ -4,6 +4,7 @@ import type { Context } from '../platform/context';
 import { anyId } from '../platform/database/expressions';
 import { once } from '../platform/idempotency';
 import { type Refusal, refuse } from '../platform/refusal';
+import { nameSkipped } from './nameSkipped';
 import { showWorker } from './showWorker';
 import { findByIdNumber, insertWorkers, type StoredWorker, updateWorkers } from './storeWorkers';
 
@@ -73,6 +74,8 @@ export async function setCrew(
     .returning('id as workerId')
     .execute();
   const doneIds = new Set(done.map(({ workerId }) => workerId));
-  const skipped = workerIds.filter((id) => !doneIds.has(id));
-  return { done, skipped: skipped.map((workerId) => ({ workerId, reason: 'notFound' })) };
+  const skipped = workerIds
+    .filter((id) => !doneIds.has(id))
+    .map((workerId) => ({ workerId, reason: 'workerNotListed' as const }));
+  return nameSkipped(manager, { done, skipped });
 }

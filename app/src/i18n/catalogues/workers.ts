@@ -43,7 +43,6 @@ export const workers = catalogue(
     current: 'Current',
     setCrew: 'Set crew',
     crewSet: 'Crew changed for {{workers}}.',
-    crewSkipped: 'Skipped, as no longer on your list: {{count}}.',
     crewHint: 'Leave it empty to take them out of any crew.',
   },
   {
@@ -92,7 +91,6 @@ export const workers = catalogue(
     current: 'الحالي',
     setCrew: 'تحديد الفريق',
     crewSet: 'تم تغيير الفريق: {{workers}}.',
-    crewSkipped: 'تم تخطي من لم يعودوا في قائمتك: {{count}}.',
     crewHint: 'اتركه فارغًا لإخراجهم من أي فريق.',
   },
 );

@@ -1,40 +1,33 @@
-import { type Id, workerFormSchema } from '@housing/domain';
-import type { ReactElement } from 'react';
+import { type Bulk, workerFormSchema } from '@housing/domain';
+import { type ReactElement, useState } from 'react';
 import { Sheet } from '@/components';
+import { BulkResult, type SelectionSheetProps } from '@/features/housing';
 import { useCallForm } from '@/hooks';
 import { t } from '@/i18n';
-import { showToast } from '@/services/toast';
 import { useSetCrew } from '../api';
 import { CrewField } from './CrewField';
 
-interface SetCrewSheetProps {
-  workerIds: Id[];
-  onClose: () => void;
-  onDone: () => void;
-}
-
 const crewSchema = workerFormSchema.pick({ crew: true });
 
-export function SetCrewSheet({ workerIds, onClose, onDone }: SetCrewSheetProps): ReactElement {
+export function SetCrewSheet({ workerIds, ...exits }: SelectionSheetProps): ReactElement {
   const { send } = useSetCrew();
+  const [result, setResult] = useState<Bulk>();
   const form = useCallForm({
     schema: crewSchema,
     defaults: { crew: '' },
     send: ({ crew }) => send({ workerIds, crew }),
-    onSaved: ({ done, skipped }) => {
-      const saved = t('workers.crewSet', { workers: t('common.workers', { count: done.length }) });
-      if (skipped.length === 0) showToast(saved);
-      else showToast(`${saved} ${t('workers.crewSkipped', { count: skipped.length })}`, 'brand');
-      onClose();
-      onDone();
-    },
+    onSaved: setResult,
   });
+  const title = t('workers.setCrew');
+  if (result) {
+    return <BulkResult {...exits} title={title} summaryKey="workers.crewSet" result={result} />;
+  }
   return (
     <Sheet
-      title={t('workers.setCrew')}
+      title={title}
       subtitle={t('common.workers', { count: workerIds.length })}
       form={form}
-      onClose={onClose}
+      onClose={exits.onClose}
       action={{ label: t('common.save'), onPress: form.submit }}
     >
       <CrewField form={form} name="crew" hint={t('workers.crewHint')} />

@@ -116,7 +116,9 @@ function PreviewStep({ roster, preview }: StepProps & { preview: Preview }): Rea
     if (!saved) return;
     const touched = saved.workers.filter(({ outcome }) => outcome !== 'unchanged');
     showToast(t('roster.imported', { count: touched.length }));
-    go.backTo('Workers');
+    const needBeds = touched.some(({ outcome }) => outcome === 'new' || outcome === 'restored');
+    if (needBeds) go.replace('FillBeds');
+    else go.backTo('Workers');
   }
 
   return (

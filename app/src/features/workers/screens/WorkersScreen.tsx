@@ -1,6 +1,6 @@
 import type { WorkerCounts, WorkerFilter } from '@housing/domain';
 import { type ReactElement, useState } from 'react';
-import { Button, type EmptyStateProps, PagedList, Row, Screen, Text } from '@/components';
+import { Button, type EmptyStateProps, PagedList, Row, Screen, Shortcut, Text } from '@/components';
 import { useSelection } from '@/hooks';
 import { t } from '@/i18n';
 import { go } from '@/navigation/go';
@@ -58,6 +58,8 @@ export function WorkersScreen({ route: { params } }: ScreenProps<'Workers'>): Re
   const canSelect = filter.status !== 'left';
   const hasCheckboxes = canSelect && (headCount > FEW || isSelecting);
   const needsFilters = headCount > FEW || isFiltered || Boolean(counts?.statuses.left);
+  const waiting = counts?.statuses.noBed ?? 0;
+  const offersFill = waiting > 0 && (!isFiltered || filter.status === 'noBed');
 
   async function selectAll(): Promise<void> {
     const reply = await matchingIds.run(filter);
@@ -90,20 +92,30 @@ export function WorkersScreen({ route: { params } }: ScreenProps<'Workers'>): Re
         empty={emptyState(isFiltered, () => changeFilter({}))}
         header={
           total > 0 && (
-            <Row>
-              <Text variant="label" ink="second" aria-live="polite" grow>
-                {t(isFiltered ? 'workers.matching' : 'common.workers', { count: total })}
-              </Text>
-              {canSelect && (
-                <Button
-                  kind="text"
-                  small
-                  label={t('common.selectAll')}
-                  busy={matchingIds.isSending}
-                  onPress={selectAll}
+            <>
+              {offersFill && (
+                <Shortcut
+                  icon="bed"
+                  title={t('housing.fill')}
+                  hint={t('housing.waiting', { workers: t('common.workers', { count: waiting }) })}
+                  onPress={() => go.to('FillBeds')}
                 />
               )}
-            </Row>
+              <Row>
+                <Text variant="label" ink="second" aria-live="polite" grow>
+                  {t(isFiltered ? 'workers.matching' : 'common.workers', { count: total })}
+                </Text>
+                {canSelect && (
+                  <Button
+                    kind="text"
+                    small
+                    label={t('common.selectAll')}
+                    busy={matchingIds.isSending}
+                    onPress={selectAll}
+                  />
+                )}
+              </Row>
+            </>
           )
         }
         renderItem={(worker) => (

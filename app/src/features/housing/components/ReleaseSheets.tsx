@@ -1,0 +1,56 @@
+import type { Bulk, Id } from '@housing/domain';
+import { type ReactElement, useState } from 'react';
+import { Sheet, Text } from '@/components';
+import { useUser } from '@/hooks';
+import { t } from '@/i18n';
+import type { Mutation } from '@/store/mutations';
+import { useMarkLeft, useReleaseBeds } from '../api';
+import { BulkResult, type SelectionSheetProps } from './BulkResult';
+import { GiveBackOffer } from './GiveBackOffer';
+
+type Vacated = Bulk & { bedIds: Id[] };
+
+interface VacateSheetProps extends SelectionSheetProps {
+  action: 'release' | 'markLeft';
+  mutation: Mutation<{ workerIds: Id[] }, Vacated>;
+}
+
+const SUMMARIES = { release: 'housing.released', markLeft: 'housing.markedLeft' } as const;
+
+function VacateSheet({ action, mutation, workerIds, ...exits }: VacateSheetProps): ReactElement {
+  const isManager = useUser().role === 'company';
+  const [result, setResult] = useState<Vacated>();
+  const title = t(`housing.${action}`);
+  if (result) {
+    const shown = { ...exits, title, result, summaryKey: SUMMARIES[action] };
+    return isManager && result.bedIds.length > 0 ? (
+      <GiveBackOffer {...shown} bedIds={result.bedIds} />
+    ) : (
+      <BulkResult {...shown} />
+    );
+  }
+  return (
+    <Sheet
+      title={title}
+      subtitle={t('common.workers', { count: workerIds.length })}
+      onClose={exits.onClose}
+      error={mutation.failure?.message}
+      action={{
+        kind: 'danger',
+        label: title,
+        busy: mutation.isSending,
+        onPress: async () => setResult((await mutation.send({ workerIds })).data),
+      }}
+    >
+      <Text ink="second">{t(`housing.${action}Effect`)}</Text>
+    </Sheet>
+  );
+}
+
+export function ReleaseSheet(props: SelectionSheetProps): ReactElement {
+  return <VacateSheet {...props} action="release" mutation={useReleaseBeds()} />;
+}
+
+export function MarkLeftSheet(props: SelectionSheetProps): ReactElement {
+  return <VacateSheet {...props} action="markLeft" mutation={useMarkLeft()} />;
+}

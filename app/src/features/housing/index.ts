@@ -1,0 +1,5 @@
+export { useAssignBed } from './api';
+export { BedPickerSheet } from './components/BedPickerSheet';
+export { BulkResult, type SelectionSheetProps } from './components/BulkResult';
+export { MoveSheet } from './components/MoveSheet';
+export { MarkLeftSheet, ReleaseSheet } from './components/ReleaseSheets';
