@@ -3,7 +3,7 @@ import { type ReactElement, useState } from 'react';
 import { Sheet, Text } from '@/components';
 import { useUser } from '@/hooks';
 import { t } from '@/i18n';
-import type { Mutation } from '@/store/mutations';
+import type { Mutation } from '@/store';
 import { useMarkLeft, useReleaseBeds } from '../api';
 import { BulkResult, type SelectionSheetProps } from './BulkResult';
 import { GiveBackOffer } from './GiveBackOffer';

@@ -1,6 +1,5 @@
 import { useCallback, useEffect, useState } from 'react';
-import type { Mutation } from '@/store/mutations';
-import type { Query } from '@/store';
+import type { Mutation, Query } from '@/store';
 
 /** Reads what a write would do, as a query does. `input` must keep its identity between renders. */
 export function useDryRun<Input, Reply>(
