@@ -1,5 +1,6 @@
 import { accountScreens, newcomerScreens, signInScreens } from '@/features/accounts/screens';
 import { housingScreens } from '@/features/housing/screens';
+import { occupancyScreens } from '@/features/occupancy/screens';
 import { workerScreens } from '@/features/workers/screens';
 import type { ScreenTable } from './params';
 
@@ -13,5 +14,6 @@ export const onboardingScreens: ScreenTable = newcomerScreens;
 export const signedInScreens: ScreenTable = {
   ...accountScreens,
   ...workerScreens,
+  ...occupancyScreens,
   ...housingScreens,
 };

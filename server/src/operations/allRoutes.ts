@@ -1,5 +1,6 @@
 import { accountRoutes } from '../accounts/routes';
 import { assignmentRoutes } from '../housing/assignmentRoutes';
+import { occupancyRoutes } from '../housing/occupancy/routes';
 import { noticeRoutes } from '../notices/routes';
 import type { Route } from '../platform/http/route';
 import { workerRoutes } from '../workers/routes';
@@ -10,5 +11,6 @@ export const allRoutes: Route[] = [
   accountRoutes,
   workerRoutes,
   assignmentRoutes,
+  occupancyRoutes,
   dashboardRoutes,
 ].flat();

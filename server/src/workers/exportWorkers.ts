@@ -1,6 +1,6 @@
 import type { WorkerFilter } from '@housing/domain';
 import type { Context } from '../platform/context';
-import type { Download } from '../platform/http/route';
+import { type Download, XLSX_TYPE } from '../platform/http/route';
 import { matchingWorkers } from './matchingWorkers';
 import { rosterTasks } from './roster/readInBackground';
 import { workerColumns } from './workerQueries';
@@ -16,7 +16,7 @@ export async function exportWorkers(
     .orderBy('id')
     .execute();
   return {
-    contentType: 'application/vnd.openxmlformats-officedocument.spreadsheetml.sheet',
+    contentType: XLSX_TYPE,
     filename: `workers-${manager.today}.xlsx`,
     bytes: await rosterTasks.run('write', workers, manager.language),
   };

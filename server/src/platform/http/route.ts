@@ -6,6 +6,8 @@ export interface UploadedFile {
   bytes: Buffer;
 }
 
+export const XLSX_TYPE = 'application/vnd.openxmlformats-officedocument.spreadsheetml.sheet';
+
 export interface Download {
   contentType: string;
   bytes: Uint8Array;

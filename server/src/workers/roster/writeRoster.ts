@@ -6,7 +6,7 @@ import {
   type WorkerDetail,
   type WorkerStatus,
 } from '@housing/domain';
-import writeXlsxFile from 'write-excel-file/node';
+import { type SheetColumn, writeWorkbook } from '../../platform/writeWorkbook';
 
 type Worker = Omit<WorkerDetail, 'companyId' | 'history'>;
 
@@ -18,11 +18,7 @@ const STATUS_LABELS: Record<WorkerStatus, MessageCode> = {
   left: 'workerStatusLeft',
 };
 
-const COLUMNS: {
-  heading: MessageCode;
-  width: number;
-  cell: (worker: Worker, language: Language) => string | null | undefined;
-}[] = [
+const COLUMNS: SheetColumn<Worker>[] = [
   { heading: 'workerColumnName', width: 32, cell: ({ name }) => name },
   { heading: 'workerColumnIdNumber', width: 20, cell: ({ idNumber }) => idNumber },
   {
@@ -48,23 +44,6 @@ const COLUMNS: {
   },
 ];
 
-/** Every cell is text, so no number loses digits and nothing typed becomes a formula. */
 export function writeRoster(workers: Worker[], language: Language): Promise<Uint8Array> {
-  const headings = COLUMNS.map(({ heading }) => ({
-    value: translate(language, heading),
-    fontWeight: 'bold' as const,
-  }));
-  const rows = workers.map((worker) =>
-    COLUMNS.map(({ cell }) => ({
-      value: cell(worker, language) ?? undefined,
-      type: String,
-      format: '@',
-    })),
-  );
-  return writeXlsxFile([headings, ...rows], {
-    sheet: translate(language, 'workersSheet'),
-    columns: COLUMNS.map(({ width }) => ({ width })),
-    stickyRowsCount: 1,
-    rightToLeft: language === 'ar',
-  }).toBuffer();
+  return writeWorkbook('workersSheet', COLUMNS, workers, language);
 }

@@ -13,4 +13,5 @@ create table check_events (
 );
 create index check_events_company on check_events (company_id, at, id);
 create index check_events_property on check_events (property_id, at, id);
+create index check_events_time on check_events (at, id);
 `;

@@ -1,0 +1,31 @@
+import type { Id } from '@housing/domain';
+import { useState } from 'react';
+import { useSelection } from '@/hooks';
+
+export interface Ticks {
+  /** Whom the action applies to. */
+  ids: Id[];
+  has: (id: Id) => boolean;
+  toggle: (id: Id) => void;
+  /** Starts afresh with everyone ticked, or no one. */
+  reset: (everyone: boolean) => void;
+}
+
+/**
+ * Either everyone who is listed but for the no-shows, or only those picked one by one. Both kinds
+ * of exception are kept from one search to the next.
+ */
+export function useTicks(listedIds: Id[] | undefined, startsWithEveryone: boolean): Ticks {
+  const [isEveryone, setIsEveryone] = useState(startsWithEveryone);
+  const exceptions = useSelection();
+  const has = (id: Id): boolean => exceptions.has(id) !== isEveryone;
+  return {
+    ids: isEveryone ? (listedIds ?? []).filter(has) : exceptions.ids,
+    has,
+    toggle: exceptions.toggle,
+    reset: (everyone) => {
+      setIsEveryone(everyone);
+      exceptions.clear();
+    },
+  };
+}
