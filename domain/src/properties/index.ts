@@ -1,1 +1,4 @@
-export {};
+export * from './calls';
+export * from './fields';
+export * from './rules';
+export * from './schemas';

@@ -3,12 +3,14 @@ import { assignmentRoutes } from '../housing/assignmentRoutes';
 import { occupancyRoutes } from '../housing/occupancy/routes';
 import { noticeRoutes } from '../notices/routes';
 import type { Route } from '../platform/http/route';
+import { propertyRoutes } from '../properties/routes';
 import { workerRoutes } from '../workers/routes';
 import { dashboardRoutes } from './dashboard/routes';
 
 export const allRoutes: Route[] = [
   noticeRoutes,
   accountRoutes,
+  propertyRoutes,
   workerRoutes,
   assignmentRoutes,
   occupancyRoutes,

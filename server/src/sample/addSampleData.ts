@@ -1,6 +1,7 @@
 import { inTransaction, type Work } from '../platform/context';
 import { addCast } from './accounts';
 import { addSampleWorkerAccount } from './invites';
+import { addSampleProperties } from './properties';
 import { timeTravel, type Scene } from './scene';
 import { addSampleWorkers } from './workers';
 
@@ -9,6 +10,7 @@ export function addSampleData(outer: Work): Promise<void> {
   return inTransaction(outer, async (work) => {
     const daysAgo = timeTravel(work);
     const scene: Scene = { ...(await addCast(daysAgo(80))), daysAgo };
+    await addSampleProperties(scene);
     await addSampleWorkers(scene);
     await addSampleWorkerAccount(scene);
     await work.db.deleteFrom('outbox').execute();

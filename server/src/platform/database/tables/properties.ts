@@ -1,4 +1,4 @@
-import type { City, Day, Gender, Id, Instant } from '@housing/domain';
+import type { Amenity, City, Day, Gender, Id, Instant, PropertyStatus } from '@housing/domain';
 import type { Generated, GeneratedAlways } from 'kysely';
 import type { Json } from './columns';
 
@@ -20,9 +20,12 @@ export interface PropertyTables {
     lon: number;
     licenceNo: string;
     licenceExpiry: Day;
-    status: 'draft' | 'review' | 'live' | 'rejected' | 'suspended';
+    warnedExpiry: Day | null;
+    renewalNo: string | null;
+    renewalExpiry: Day | null;
+    status: PropertyStatus;
     rejectReason: string | null;
-    amenities: string[];
+    amenities: Amenity[];
     genderDesignation: Gender;
     bedCount: GeneratedAlways<number>;
     freeBeds: GeneratedAlways<number>;

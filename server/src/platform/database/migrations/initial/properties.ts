@@ -10,6 +10,11 @@ create table properties (
   lon double precision not null check (lon between -180 and 180),
   licence_no text not null,
   licence_expiry date not null,
+  -- The expiry that the owner and staff were last warned of.
+  warned_expiry date,
+  -- A renewed licence that waits for review.
+  renewal_no text,
+  renewal_expiry date check ((renewal_expiry is null) = (renewal_no is null)),
   status text not null check (status in ('draft', 'review', 'live', 'rejected', 'suspended')),
   reject_reason text,
   amenities text[] not null,
