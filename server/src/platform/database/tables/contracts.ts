@@ -1,4 +1,4 @@
-import type { Day, Id, Instant } from '@housing/domain';
+import type { ContractStatus, Day, Id, Instant, MessageCode, MessageValues } from '@housing/domain';
 import type { GeneratedAlways } from 'kysely';
 import type { Json } from './columns';
 import type { PriceColumns } from './properties';
@@ -8,7 +8,7 @@ export interface ContractTables {
     id: GeneratedAlways<Id>;
     companyId: Id;
     propertyId: Id;
-    status: 'requested' | 'active' | 'ending' | 'ended' | 'rejected' | 'cancelled';
+    status: ContractStatus;
     bedCount: number;
     startDate: Day;
     endDate: Day;
@@ -17,6 +17,7 @@ export interface ContractTables {
     isActive: GeneratedAlways<boolean>;
     rejectReason: string | null;
     requestedAt: Instant;
+    warnedOn: Day | null;
   };
   contractPeriods: PriceColumns & { contractId: Id; startDate: Day; endDate: Day; terms: number };
   contractBeds: {
@@ -30,8 +31,8 @@ export interface ContractTables {
   contractEvents: {
     id: GeneratedAlways<Id>;
     contractId: Id;
-    kind: string;
-    details: Json<Record<string, string | number>>;
+    kind: MessageCode;
+    details: Json<MessageValues>;
     actorId: Id | null;
     at: Instant;
   };

@@ -14,6 +14,8 @@ create table contracts (
   is_active boolean not null generated always as (status in ('active', 'ending')) stored,
   reject_reason text,
   requested_at timestamptz(3) not null,
+  -- When the company was last warned that the end is near.
+  warned_on date,
   check (status <> 'ending' or cancel_effective is not null),
   unique (id, company_id, property_id)
 );
@@ -46,6 +48,7 @@ create table contract_beds (
 );
 create unique index one_contract_per_bed on contract_beds (property_id, bed_id)
   where released_at is null;
+create index contract_beds_given_back on contract_beds (contract_id) where leaves_on is not null;
 create index contract_beds_leaving on contract_beds (leaves_on)
   where leaves_on is not null and released_at is null;
 

@@ -1,0 +1,109 @@
+import {
+  addDays,
+  monthlyTotalOf,
+  noticeEndsOn,
+  type ContractDetail,
+  type ContractPeriod,
+  type Day,
+  type Id,
+} from '@housing/domain';
+import { sql } from 'kysely';
+import type { Work } from '../platform/context';
+import { countWhere } from '../platform/database/expressions';
+import { priceOn } from '../properties/prices';
+import { actionsOpenTo } from './contractActions';
+import { findContract, toRow, type Contract, type Party } from './contractQueries';
+import { readHistory } from './history';
+
+/** Beds given back together. */
+interface Departure {
+  leavesOn: Day;
+  hasLeft: boolean;
+  beds: number;
+}
+
+function readDepartures({ db, today }: Work, contractId: Id): Promise<Departure[]> {
+  return db
+    .selectFrom('contractBeds')
+    .select(['leavesOn', sql<boolean>`leaves_on < ${today}`.as('hasLeft'), countWhere().as('beds')])
+    .where('contractId', '=', contractId)
+    .where('leavesOn', 'is not', null)
+    // A bed that was replaced before its last day handed that day on to its replacement.
+    .where(sql<boolean>`(released_at is null or released_at::date >= leaves_on)`)
+    .groupBy('leavesOn')
+    .$narrowType<{ leavesOn: Day }>()
+    .execute();
+}
+
+function bedsOn(day: Day, { bedCount }: Contract, departures: Departure[]): number {
+  return departures.reduce((count, { leavesOn, hasLeft, beds }) => {
+    if (hasLeft) return leavesOn >= day ? count + beds : count;
+    return leavesOn < day ? count - beds : count;
+  }, bedCount);
+}
+
+async function readPeriods(
+  { db, today }: Work,
+  contract: Contract,
+  departures: Departure[],
+): Promise<ContractPeriod[]> {
+  const periods = await db
+    .selectFrom('contractPeriods')
+    .select(['startDate', 'endDate', 'terms', 'bedRateHalalas', 'fees', 'perBedHalalas'])
+    .where('contractId', '=', contract.id)
+    .orderBy('startDate')
+    .execute();
+  return periods.map((period) => {
+    const [, nearestDay = today] = [period.startDate, today, period.endDate].sort();
+    const bedCount = bedsOn(nearestDay, contract, departures);
+    return { ...period, bedCount, monthlyTotalHalalas: monthlyTotalOf(period, bedCount) };
+  });
+}
+
+async function quoteRenewal(
+  work: Work,
+  contract: Contract,
+  periods: ContractPeriod[],
+  departures: Departure[],
+): Promise<ContractDetail['renewal']> {
+  const startDate = addDays(contract.endDate, 1);
+  const price = await priceOn(work, contract.propertyId, startDate);
+  if (!price) return null;
+  const bedCount = bedsOn(startDate, contract, departures);
+  return {
+    ...price,
+    startDate,
+    termsSoFar: periods.reduce((sum, { terms }) => sum + terms, 0),
+    bedCount,
+    monthlyTotalHalalas: monthlyTotalOf(price, bedCount),
+  };
+}
+
+export async function showContract(context: Party, { id }: { id: Id }): Promise<ContractDetail> {
+  const contract = await findContract(context, id);
+  const departures = await readDepartures(context, id);
+  const periods = await readPeriods(context, contract, departures);
+  const { assignedWorkers } = await context.db
+    .selectFrom('assignments')
+    .select(countWhere().as('assignedWorkers'))
+    .where('contractId', '=', id)
+    .where('endedAt', 'is', null)
+    .executeTakeFirstOrThrow();
+  const actions = actionsOpenTo(context.caller.role, contract);
+  const leaving = departures.filter(({ hasLeft }) => !hasLeft);
+  return {
+    ...toRow(contract),
+    assignedWorkers,
+    leavingBeds: leaving.reduce((sum, { beds }) => sum + beds, 0),
+    leavingOn: leaving.map(({ leavesOn }) => leavesOn).sort()[0] ?? null,
+    periods,
+    history: await readHistory(context, id),
+    actions,
+    cancelWouldEndOn: actions.includes('cancel')
+      ? noticeEndsOn(context.today, contract.endDate)
+      : null,
+    renewal: actions.includes('renew')
+      ? await quoteRenewal(context, contract, periods, departures)
+      : null,
+  };
+}
