@@ -29,7 +29,7 @@ function readDepartures({ db, today }: Work, contractId: Id): Promise<Departure[
     .where('contractId', '=', contractId)
     .where('leavesOn', 'is not', null)
     // A bed that was replaced before its last day handed that day on to its replacement.
-    .where(sql<boolean>`(released_at is null or released_at::date >= leaves_on)`)
+    .where(sql<boolean>`(released_at is null or released_at >= leaves_on + 1 + timetz '00:00+03')`)
     .groupBy('leavesOn')
     .$narrowType<{ leavesOn: Day }>()
     .execute();
