@@ -12,7 +12,10 @@ import { showContract } from './showContract';
 type Parties = Pick<Contract, 'id' | 'companyId' | 'propertyId'>;
 
 /** Takes every lock that a change to these contracts needs, and reads them again under it. */
-export async function lockContracts(work: Work, contracts: readonly Parties[]): Promise<Contract[]> {
+export async function lockContracts(
+  work: Work,
+  contracts: readonly Parties[],
+): Promise<Contract[]> {
   if (contracts.length === 0) return [];
   const idsOf = (key: keyof Parties): Id[] => contracts.map((contract) => contract[key]);
   await lockCompanies(work, idsOf('companyId'));

@@ -1,4 +1,11 @@
-import { addHours, contractRowSchema, HOLD_HOURS, monthlyTotalOf, type ContractRow, type Id } from '@housing/domain';
+import {
+  addHours,
+  contractRowSchema,
+  HOLD_HOURS,
+  monthlyTotalOf,
+  type ContractRow,
+  type Id,
+} from '@housing/domain';
 import { sql, type Expression, type SqlBool } from 'kysely';
 import type { Context, Work } from '../platform/context';
 import { notFound } from '../platform/refusal';

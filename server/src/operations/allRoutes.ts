@@ -1,4 +1,5 @@
 import { accountRoutes } from '../accounts/routes';
+import { contractRoutes } from '../contracts/routes';
 import { assignmentRoutes } from '../housing/assignmentRoutes';
 import { occupancyRoutes } from '../housing/occupancy/routes';
 import { noticeRoutes } from '../notices/routes';
@@ -6,11 +7,14 @@ import type { Route } from '../platform/http/route';
 import { propertyRoutes } from '../properties/routes';
 import { workerRoutes } from '../workers/routes';
 import { dashboardRoutes } from './dashboard/routes';
+import { withdrawalRoute } from './endContracts';
 
 export const allRoutes: Route[] = [
   noticeRoutes,
   accountRoutes,
   propertyRoutes,
+  contractRoutes,
+  withdrawalRoute,
   workerRoutes,
   assignmentRoutes,
   occupancyRoutes,

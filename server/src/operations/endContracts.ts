@@ -1,29 +1,22 @@
-import {
-  midnightAfter,
-  type ContractDetail,
-  type Day,
-  type Id,
-} from '@housing/domain';
+import { contractCalls, midnightAfter, type Day, type Id } from '@housing/domain';
 import { sql } from 'kysely';
 import { changeContract, closeContracts, lockContracts } from '../contracts/changeContract';
 import { readContracts, type Contract } from '../contracts/contractQueries';
 import { announce, recordEvent } from '../contracts/history';
 import { closeAssignments } from '../housing/closeAssignments';
-import type { Context, Work } from '../platform/context';
+import type { Work } from '../platform/context';
 import { anyId, tableOf } from '../platform/database/expressions';
+import { route } from '../platform/http/route';
 import type { TimedRule } from '../platform/sweep';
 
-export function withdrawContract(
-  outer: Context<'company'>,
-  { id }: { id: Id },
-): Promise<ContractDetail> {
-  return changeContract(outer, id, 'withdraw', async (context, contract) => {
+export const withdrawalRoute = route(contractCalls.withdraw, (outer, { id }) =>
+  changeContract(outer, id, 'withdraw', async (context, contract) => {
     await closeAssignments(context, { contractIds: [id] }, 'contractEnded');
     await closeContracts(context, [contract], { status: 'cancelled' });
     await recordEvent(context, 'contractEventWithdrawn', [contract]);
     await announce(context, [contract], { kind: 'noticeBookingWithdrawn', to: ['staff'] });
-  });
-}
+  }),
+);
 
 async function endContracts(work: Work, contracts: Contract[]): Promise<void> {
   if (contracts.length === 0) return;

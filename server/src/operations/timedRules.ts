@@ -1,6 +1,15 @@
 import { forgetExpiredSignIns } from '../accounts/sessions';
+import { lapseHolds } from '../contracts/answerRequests';
+import { warnOfEnds } from '../contracts/warnOfEnds';
 import { forgetExpiredRecords } from '../platform/expiry';
 import type { TimedRule } from '../platform/sweep';
+import { endContractsAndReturnBeds } from './endContracts';
 
 /** Everything that happens because time has passed, in the order in which the sweep applies it. */
-export const timedRules: TimedRule[] = [forgetExpiredSignIns, forgetExpiredRecords];
+export const timedRules: TimedRule[] = [
+  lapseHolds,
+  endContractsAndReturnBeds,
+  warnOfEnds,
+  forgetExpiredSignIns,
+  forgetExpiredRecords,
+];
