@@ -1,8 +1,8 @@
 import { z } from 'zod';
 import { call, dayField, idSchema, pageFields, pageOf, selectionSchema } from '../common';
 import { messageCode } from '../messages';
+import { priceSchema } from '../properties';
 import {
-  agreedPriceSchema,
   bedCountField,
   bookingFormSchema,
   contractDetailSchema,
@@ -22,7 +22,7 @@ export const contractCalls = {
     summary: 'The price of one bed for a booking that starts on a day',
     roles: ['company'],
     input: z.object({ propertyId: idSchema, startDate: dayField }),
-    reply: agreedPriceSchema,
+    reply: priceSchema,
   }),
   book: call({
     ...contractChange,

@@ -10,6 +10,7 @@ import {
   MAX_SELECTION,
   wholeNumberField,
 } from '../common';
+import { priceSchema } from '../properties';
 import { MAX_TERMS } from './terms';
 
 export const contractStatusSchema = z.enum([
@@ -42,12 +43,6 @@ export const bookingFormSchema = renewalFormSchema.extend({
 
 export const rejectionFormSchema = z.object({ reason: lineField(3, 300) });
 
-export const agreedPriceSchema = z.object({
-  bedRateHalalas: z.int(),
-  fees: z.array(z.object({ name: z.string(), amountHalalas: z.int() })),
-  perBedHalalas: z.int(),
-});
-
 export const contractRowSchema = z.object({
   id: idSchema,
   status: contractStatusSchema,
@@ -73,7 +68,7 @@ export const contractRowSchema = z.object({
 });
 export type ContractRow = z.infer<typeof contractRowSchema>;
 
-export const contractPeriodSchema = agreedPriceSchema.extend({
+export const contractPeriodSchema = priceSchema.extend({
   startDate: daySchema,
   endDate: daySchema,
   terms: z.int(),
@@ -118,7 +113,7 @@ export const contractDetailSchema = contractRowSchema.extend({
   /** The last day if it were cancelled today. Null unless it can be. */
   cancelWouldEndOn: daySchema.nullable(),
   /** Null unless it can be renewed. The new end is `endDateOf(startDate, termsSoFar + terms)`. */
-  renewal: agreedPriceSchema
+  renewal: priceSchema
     .extend({
       startDate: daySchema,
       termsSoFar: z.int(),

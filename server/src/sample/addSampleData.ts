@@ -1,5 +1,6 @@
 import { inTransaction, type Work } from '../platform/context';
 import { addCast } from './accounts';
+import { addSampleContracts } from './contracts';
 import { addSampleWorkerAccount } from './invites';
 import { addSampleProperties } from './properties';
 import { timeTravel, type Scene } from './scene';
@@ -10,7 +11,7 @@ export function addSampleData(outer: Work): Promise<void> {
   return inTransaction(outer, async (work) => {
     const daysAgo = timeTravel(work);
     const scene: Scene = { ...(await addCast(daysAgo(80))), daysAgo };
-    await addSampleProperties(scene);
+    await addSampleContracts(scene, await addSampleProperties(scene));
     await addSampleWorkers(scene);
     await addSampleWorkerAccount(scene);
     await work.db.deleteFrom('outbox').execute();

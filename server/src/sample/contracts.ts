@@ -3,6 +3,7 @@ import { approveRequest } from '../contracts/answerRequests';
 import { bookBeds } from '../contracts/bookBeds';
 import type { Caller, Work } from '../platform/context';
 import { actingAs } from './accounts';
+import type { SampleProperties } from './properties';
 import type { Scene } from './scene';
 
 export async function addApprovedContract(
@@ -17,7 +18,7 @@ export async function addApprovedContract(
 
 export async function addSampleContracts(
   scene: Scene,
-  { camps: [first, second, third], women }: { camps: readonly [Id, Id, Id]; women: Id },
+  { camps: [first, second, third], women }: SampleProperties,
 ): Promise<void> {
   const agreed = [
     { company: scene.large, propertyId: first, bedCount: 400, terms: 6 },
