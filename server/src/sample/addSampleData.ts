@@ -1,6 +1,7 @@
 import { inTransaction, type Work } from '../platform/context';
 import { addCast } from './accounts';
 import { addSampleContracts } from './contracts';
+import { houseSampleWorkers } from './housing';
 import { addSampleWorkerAccount } from './invites';
 import { addSampleProperties } from './properties';
 import { timeTravel, type Scene } from './scene';
@@ -12,7 +13,7 @@ export function addSampleData(outer: Work): Promise<void> {
     const daysAgo = timeTravel(work);
     const scene: Scene = { ...(await addCast(daysAgo(80))), daysAgo };
     await addSampleContracts(scene, await addSampleProperties(scene));
-    await addSampleWorkers(scene);
+    await houseSampleWorkers(scene, await addSampleWorkers(scene));
     await addSampleWorkerAccount(scene);
     await work.db.deleteFrom('outbox').execute();
   });
