@@ -13,7 +13,10 @@ test('from a new install, a user signs up as a company and completes onboarding'
 }) => {
   await signInByEmail(app, standIn, 'salma@example.com');
   await registerCompany(app, 'Red Sea Builders', '4030123456');
-  await expect(page.getByRole('tab', { name: t('menu.More') })).toBeVisible();
+  await expect(app.text(t('dashboard.emptyTitle'))).toBeVisible();
+  for (const figure of ['booked', 'assigned', 'free'] as const) {
+    await expect(page.getByRole('group', { name: `${t(`dashboard.${figure}`)}: 0` })).toBeVisible();
+  }
 
   const token = await page.evaluate(() => localStorage.getItem('token'));
   expect(await standIn.caller(token!)(accountCalls.showProfile, {})).toMatchObject({

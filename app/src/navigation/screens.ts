@@ -1,4 +1,5 @@
 import { accountScreens, newcomerScreens, signInScreens } from '@/features/accounts/screens';
+import { dashboardScreens } from '@/features/dashboard/screens';
 import { housingScreens } from '@/features/housing/screens';
 import { occupancyScreens } from '@/features/occupancy/screens';
 import { workerScreens } from '@/features/workers/screens';
@@ -13,6 +14,7 @@ export const onboardingScreens: ScreenTable = newcomerScreens;
 
 export const signedInScreens: ScreenTable = {
   ...accountScreens,
+  ...dashboardScreens,
   ...workerScreens,
   ...occupancyScreens,
   ...housingScreens,

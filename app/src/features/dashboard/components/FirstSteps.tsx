@@ -1,0 +1,39 @@
+import type { ReactElement } from 'react';
+import { ActionRow, Card, Column, Rows, Text } from '@/components';
+import { t } from '@/i18n';
+import { go } from '@/navigation/go';
+
+export function FirstSteps({ workers }: { workers: number }): ReactElement {
+  return (
+    <Card gap="sm">
+      <Column gap="none">
+        <Text variant="heading" role="heading" aria-level={2}>
+          {t('dashboard.emptyTitle')}
+        </Text>
+        <Text variant="detail">{t('dashboard.emptyHint')}</Text>
+      </Column>
+      <Rows>
+        <ActionRow
+          icon={workers > 0 ? 'checkmark-circle' : 'people'}
+          tone={workers > 0 ? 'good' : 'brand'}
+          title={t('dashboard.step.workers')}
+          hint={
+            workers > 0
+              ? t('dashboard.step.workersDone', {
+                  workers: t('common.workers', { count: workers }),
+                })
+              : t('dashboard.step.workersHint')
+          }
+          onPress={() => go.to(workers > 0 ? 'Workers' : 'ImportWorkers')}
+        />
+        <ActionRow
+          disabled
+          icon="lock-closed"
+          title={t('dashboard.step.fill')}
+          hint={t('dashboard.step.fillHint')}
+          onPress={() => go.to('FillBeds')}
+        />
+      </Rows>
+    </Card>
+  );
+}
