@@ -10,6 +10,7 @@ const config: ExpoConfig = {
   scheme: 'workerhousing',
   version: '0.1.0',
   orientation: 'portrait',
+  extra: { hasAndroidMapKey: Boolean(GOOGLE_MAPS_ANDROID_KEY) },
   icon: './assets/icon.png',
   locales: { ar: './locales/ar.json', en: './locales/en.json' },
   ios: { bundleIdentifier: APP_ID, userInterfaceStyle: 'light' },

@@ -2,6 +2,7 @@ import { accountScreens, newcomerScreens, signInScreens } from '@/features/accou
 import { dashboardScreens } from '@/features/dashboard/screens';
 import { housingScreens } from '@/features/housing/screens';
 import { occupancyScreens } from '@/features/occupancy/screens';
+import { propertyScreens } from '@/features/properties/screens';
 import { workerScreens } from '@/features/workers/screens';
 import type { ScreenTable } from './params';
 
@@ -16,6 +17,7 @@ export const signedInScreens: ScreenTable = {
   ...accountScreens,
   ...dashboardScreens,
   ...workerScreens,
+  ...propertyScreens,
   ...occupancyScreens,
   ...housingScreens,
 };

@@ -63,3 +63,5 @@ beforeEach(async () => {
   mockDevice.network = { isConnected: true, losesNextReply: false, sent: [] };
   await AsyncStorage.clear();
 });
+
+jest.mock('react-native-maps', () => ({ __esModule: true, default: 'MapView', Marker: 'Marker' }));

@@ -1,0 +1,106 @@
+import { isolateCode, isolateName, type Price, type PropertyDescription } from '@housing/domain';
+import type { ReactElement } from 'react';
+import { Linking } from 'react-native';
+import { ActionRow, Card, Fact, FactRow, Grid, Note, Rows, Section } from '@/components';
+import { format, t } from '@/i18n';
+import { showToast } from '@/services/toast';
+import { PinMap } from './PinMap';
+import { PriceLines } from './PriceLines';
+
+interface SectionsProps {
+  property: PropertyDescription & { price: Price | null };
+}
+
+function PriceSection({ property: { price, comingPrices } }: SectionsProps): ReactElement | null {
+  if (!price && comingPrices.length === 0) return null;
+  return (
+    <Section title={t('properties.price')}>
+      {price && (
+        <Card rows>
+          <PriceLines price={price} />
+        </Card>
+      )}
+      <Fact icon="checkmark-circle" ink="good" text={t('properties.nothingElse')} />
+      {comingPrices.map(({ effectiveFrom: day, perBedHalalas }) => (
+        <Note key={day} message={t('properties.comingPrice', { day, price: perBedHalalas })} />
+      ))}
+    </Section>
+  );
+}
+
+function LocationSection({ property: { lat, lon, address } }: SectionsProps): ReactElement {
+  const openMap = (): void =>
+    void Linking.openURL(`https://www.google.com/maps/search/?api=1&query=${lat},${lon}`).catch(
+      () => showToast(t('properties.mapFailed'), 'bad'),
+    );
+  return (
+    <Section title={t('properties.location')}>
+      <PinMap key={`${lat},${lon}`} pin={{ lat, lon }} label={address} />
+      <Card rows>
+        <ActionRow
+          icon="location"
+          title={isolateName(address)}
+          hint={t('properties.openMap')}
+          onPress={openMap}
+        />
+      </Card>
+    </Section>
+  );
+}
+
+/** What companies, the owner and staff all read about a property. */
+export function PropertySections({ property }: SectionsProps): ReactElement {
+  return (
+    <>
+      <PriceSection property={property} />
+      {property.amenities.length > 0 && (
+        <Section title={t('properties.amenities')}>
+          <Card>
+            <Grid columns={2}>
+              {property.amenities.map((amenity) => (
+                <Fact
+                  key={amenity}
+                  icon="checkmark"
+                  ink="main"
+                  text={t(`properties.amenity.${amenity}`)}
+                />
+              ))}
+            </Grid>
+          </Card>
+        </Section>
+      )}
+      <Section
+        title={t('properties.rooms')}
+        aside={t(`common.housingFor.${property.genderDesignation}`)}
+      >
+        <Card rows>
+          <Rows>
+            {property.roomSizes.map(({ bedsPerRoom, roomCount, freeBeds }) => (
+              <FactRow
+                key={bedsPerRoom}
+                icon="bed-outline"
+                label={t('properties.roomSize', {
+                  rooms: t('common.rooms', { count: roomCount }),
+                  beds: t('common.beds', { count: bedsPerRoom }),
+                })}
+                value={t('properties.freeCount', { count: freeBeds })}
+              />
+            ))}
+          </Rows>
+        </Card>
+      </Section>
+      <Section title={t('properties.licence')}>
+        <Card rows>
+          <Rows>
+            <FactRow label={t('properties.licenceNo')} value={isolateCode(property.licenceNo)} />
+            <FactRow
+              label={t('properties.licenceExpiry')}
+              value={format.day(property.licenceExpiry)}
+            />
+          </Rows>
+        </Card>
+      </Section>
+      <LocationSection property={property} />
+    </>
+  );
+}
