@@ -3,6 +3,7 @@ import { addCast } from './accounts';
 import { addSampleContracts } from './contracts';
 import { houseSampleWorkers } from './housing';
 import { addSampleWorkerAccount } from './invites';
+import { addSampleCheckIns } from './occupancy';
 import { addSampleProperties } from './properties';
 import { timeTravel, type Scene } from './scene';
 import { addSampleWorkers } from './workers';
@@ -13,7 +14,9 @@ export function addSampleData(outer: Work): Promise<void> {
     const daysAgo = timeTravel(work);
     const scene: Scene = { ...(await addCast(daysAgo(80))), daysAgo };
     await addSampleContracts(scene, await addSampleProperties(scene));
-    await houseSampleWorkers(scene, await addSampleWorkers(scene));
+    const workers = await addSampleWorkers(scene);
+    await houseSampleWorkers(scene, workers);
+    await addSampleCheckIns(scene, workers);
     await addSampleWorkerAccount(scene);
     await work.db.deleteFrom('outbox').execute();
   });
