@@ -8,6 +8,7 @@ export * from './workers';
 export * from './roster';
 export * from './invites';
 export * from './housing';
+export * from './bedMap';
 export * from './occupancy';
 export * from './maintenance';
 export * from './documents';

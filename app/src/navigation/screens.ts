@@ -1,4 +1,5 @@
 import { accountScreens, newcomerScreens, signInScreens } from '@/features/accounts/screens';
+import { bedMapScreens } from '@/features/bedMap/screens';
 import { dashboardScreens } from '@/features/dashboard/screens';
 import { housingScreens } from '@/features/housing/screens';
 import { occupancyScreens } from '@/features/occupancy/screens';
@@ -16,6 +17,7 @@ export const onboardingScreens: ScreenTable = newcomerScreens;
 export const signedInScreens: ScreenTable = {
   ...accountScreens,
   ...dashboardScreens,
+  ...bedMapScreens,
   ...workerScreens,
   ...propertyScreens,
   ...occupancyScreens,

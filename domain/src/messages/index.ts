@@ -3,6 +3,7 @@ import { formatDay } from '../common/calendar';
 import { isolateCode, isolateName, type Language } from '../common/language';
 import { formatMoney } from '../common/money';
 import { accountMessages } from './accounts';
+import { bedMapMessages } from './bedMap';
 import { commonMessages } from './common';
 import { contractMessages } from './contracts';
 import { documentMessages } from './documents';
@@ -23,6 +24,7 @@ const catalogues = [
   rosterMessages,
   inviteMessages,
   housingMessages,
+  bedMapMessages,
   occupancyMessages,
   maintenanceMessages,
   documentMessages,

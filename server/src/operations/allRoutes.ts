@@ -1,6 +1,7 @@
 import { accountRoutes } from '../accounts/routes';
 import { contractRoutes } from '../contracts/routes';
 import { assignmentRoutes } from '../housing/assignmentRoutes';
+import { bedMapRoutes } from '../housing/bedMap/routes';
 import { occupancyRoutes } from '../housing/occupancy/routes';
 import { noticeRoutes } from '../notices/routes';
 import type { Route } from '../platform/http/route';
@@ -17,6 +18,7 @@ export const allRoutes: Route[] = [
   withdrawalRoute,
   workerRoutes,
   assignmentRoutes,
+  bedMapRoutes,
   occupancyRoutes,
   dashboardRoutes,
 ].flat();

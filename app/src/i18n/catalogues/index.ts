@@ -1,4 +1,5 @@
 import { accounts } from './accounts';
+import { bedMap } from './bedMap';
 import { common } from './common';
 import { contracts } from './contracts';
 import { dashboard } from './dashboard';
@@ -16,6 +17,7 @@ import { workers } from './workers';
 
 export const catalogues = {
   accounts,
+  bedMap,
   common,
   contracts,
   dashboard,

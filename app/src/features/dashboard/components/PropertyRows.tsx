@@ -30,7 +30,7 @@ function PropertyRow({ property }: { property: Dashboard['properties'][number] }
           text: t('dashboard.held', { beds: t('common.beds', { count: heldBeds }) }),
         },
       ]}
-      onPress={() => go.to('Workers', { propertyId: id })}
+      onPress={() => go.to('BedMap', { propertyId: id })}
     >
       {isBooked && (
         <ProgressBar fraction={occupiedBeds / bookedBeds} label={t('dashboard.occupancy')} />

@@ -1,0 +1,114 @@
+import {
+  bedStatusSchema,
+  latinDigits,
+  type bedMapCalls,
+  type BedStatus,
+  type CallReply,
+  type CheckedInput,
+  type Id,
+  type MapBed,
+  type MapRoom,
+  type Page,
+  type RoomDetail,
+} from '@housing/domain';
+import { sql, type SelectQueryBuilder } from 'kysely';
+import { z } from 'zod';
+import { countWhere } from '../../platform/database/expressions';
+import { readCursor, toPage } from '../../platform/database/paging';
+import type { Tables } from '../../platform/database/tables';
+import { notFound } from '../../platform/refusal';
+import { visibleBeds, type Viewer } from './visibleBeds';
+
+function mappedProperties({
+  db,
+  caller,
+}: Viewer): SelectQueryBuilder<Tables, 'properties', object> {
+  const properties = db.selectFrom('properties');
+  if (caller.role === 'staff') {
+    return properties.where(sql<boolean>`status in ('live', 'suspended') or free_beds < bed_count`);
+  }
+  return properties.where(
+    sql<boolean>`id = any(array(
+      select property_id from contracts
+      where company_id = ${caller.companyId} and (is_active or status = 'requested')
+    ))`,
+  );
+}
+
+async function requireMapped(viewer: Viewer, id: Id): Promise<void> {
+  await mappedProperties(viewer)
+    .select('id')
+    .where('id', '=', id)
+    .executeTakeFirstOrThrow(notFound);
+}
+
+export async function listProperties(
+  viewer: Viewer,
+): Promise<CallReply<typeof bedMapCalls.listProperties>> {
+  const items = await mappedProperties(viewer)
+    .select(['id', 'name', 'city'])
+    .orderBy('id')
+    .execute();
+  return { items, next: null };
+}
+
+export async function countBeds(
+  viewer: Viewer,
+  { id }: { id: Id },
+): Promise<Record<BedStatus, number>> {
+  await requireMapped(viewer, id);
+  return viewer.db
+    .selectFrom(visibleBeds(viewer, sql`beds.property_id = ${id}`).as('beds'))
+    .select(bedStatusSchema.options.map((status) => countWhere(sql`status = ${status}`).as(status)))
+    .executeTakeFirstOrThrow();
+}
+
+export async function listRooms(
+  viewer: Viewer,
+  input: CheckedInput<typeof bedMapCalls.listRooms>,
+): Promise<Page<MapRoom>> {
+  const { id, status, search = '', limit } = input;
+  await requireMapped(viewer, id);
+  const { rows } = await sql<MapRoom & { position: number }>`
+    select rooms.id, label, position, bed_count, statuses
+    from (
+      select * from rooms
+      where property_id = ${id} and position > ${readCursor(input, z.int32()) ?? -1}
+        and strpos(lower(label), lower(${latinDigits(search)})) > 0
+      order by position offset 0
+    ) rooms, lateral (
+      select array_agg(status order by position) as statuses
+      from ${visibleBeds(viewer, sql`beds.room_id = rooms.id`)} beds
+    ) shown
+    where ${status ? sql`${status} = any(statuses)` : sql`statuses is not null`}
+    order by position limit ${limit + 1}
+  `.execute(viewer.db);
+  return toPage(rows, input, ({ position }) => position);
+}
+
+export async function showRoom(viewer: Viewer, { id }: { id: Id }): Promise<RoomDetail> {
+  const beds = await viewer.db
+    .selectFrom(visibleBeds(viewer, sql`beds.room_id = ${id}`).as('bed'))
+    .select(['id', 'label', 'status', 'contractId', 'leavesOn'])
+    .select([
+      sql<MapBed['company']>`(
+        select json_build_object('id', id::text, 'name', name)
+        from companies where id = bed.company_id
+      )`.as('company'),
+      sql<MapBed['occupant']>`(
+        select json_build_object('id', id::text, 'name', name, 'nationality', nationality, 'crew', crew)
+        from workers where id = bed.worker_id
+      )`.as('occupant'),
+    ])
+    .orderBy('position')
+    .execute();
+  if (beds.length === 0) throw notFound();
+  const room = await viewer.db
+    .selectFrom('rooms')
+    .innerJoin('properties', 'properties.id', 'propertyId')
+    .select(['label', 'rooms.bedCount', 'propertyId'])
+    .select(['name as propertyName', 'genderDesignation as gender'])
+    .where('rooms.id', '=', id)
+    .executeTakeFirstOrThrow(notFound);
+  return { id, ...room, beds };
+}
