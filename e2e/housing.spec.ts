@@ -1,0 +1,72 @@
+import { assignmentCalls, type WorkerRow, workerCalls } from '@housing/domain';
+import { expect, test } from './support';
+
+test('finding one worker among 650 and moving them takes at most 6 taps', async ({
+  app,
+  t,
+  standIn,
+}) => {
+  const { call } = await standIn.as('company-large');
+  const { items } = await call(workerCalls.list, { search: 'a' });
+  const worker = await call(workerCalls.show, {
+    id: (items.findLast(({ bed }) => bed) as WorkerRow).id,
+  });
+  const [bed] = (await call(assignmentCalls.bedChoices, { id: worker.id })).items;
+
+  await app.open('company-large');
+  await app.goTo('Workers');
+  await app.tap(app.field(t('workers.search')));
+  await app.page.keyboard.type(worker.idNumber);
+  await expect(app.text(t('workers.matching', { count: 1 }))).toBeVisible();
+  await app.tap(worker.name);
+  await app.tap(t('housing.moveOrSwap'));
+  await app.tap(t('workers.place', { room: bed?.roomLabel, bed: bed?.label }));
+
+  await expect(app.page.getByRole('dialog')).toHaveCount(0);
+  expect((await call(workerCalls.show, { id: worker.id })).bed?.bedId).toBe(bed?.id);
+  expect(app.taps).toBeLessThanOrEqual(6);
+});
+
+test('releasing a crew of 40 and giving back its beds takes at most 10 taps', async ({
+  app,
+  t,
+  standIn,
+}) => {
+  const { call } = await standIn.as('company-large');
+  const { crews } = await call(workerCalls.count, {});
+  const crew = crews.find(({ count }) => count === 40)?.name as string;
+  const { items: before } = await call(assignmentCalls.vacancies, {});
+
+  await app.open('company-large');
+  await app.goTo('Workers');
+  await app.tap(t('common.filters'));
+  await app.tap(crew);
+  await app.tap(t('common.apply'));
+  await expect(app.text(t('workers.matching', { count: 40 }))).toBeVisible();
+  await app.tap(t('common.selectAll'));
+  await app.tap(t('housing.release'));
+  await expect(app.text(t('housing.releaseEffect'))).toBeVisible();
+  await app.tap(t('housing.release'));
+  await expect(app.text(t('housing.saving'))).toBeVisible();
+  await app.tap(t('housing.giveBack'));
+
+  await expect(app.page.getByRole('dialog')).toHaveCount(0);
+  expect((await call(workerCalls.list, { crew, status: 'noBed' })).total).toBe(40);
+  // Beds that are being given back do not count as free to fill.
+  expect((await call(assignmentCalls.vacancies, {})).items).toEqual(before);
+  expect(app.taps).toBeLessThanOrEqual(10);
+});
+
+test('everyone without a bed gets one after a preview', async ({ app, t, standIn }) => {
+  const { call } = await standIn.as('company-large');
+  const { done, skipped, rooms } = await call(assignmentCalls.fill, { dryRun: true });
+
+  await app.open('company-large', 'Workers');
+  await app.tap(t('housing.fill'));
+  await expect(app.text(t('housing.room', { room: rooms?.[0]?.label }))).toBeVisible();
+  await app.tap(t('housing.confirmFill', { count: done.length }));
+
+  const workers = t('common.workers', { count: done.length });
+  await expect(app.text(t('housing.filled', { workers }))).toBeVisible();
+  expect((await call(workerCalls.count, {})).statuses.noBed).toBe(skipped.length);
+});
