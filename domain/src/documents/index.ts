@@ -1,1 +1,2 @@
-export {};
+export * from './certificates';
+export * from './papers';
