@@ -4,12 +4,15 @@ import { dashboardScreens } from '@/features/dashboard/screens';
 import { housingScreens } from '@/features/housing/screens';
 import { occupancyScreens } from '@/features/occupancy/screens';
 import { propertyScreens } from '@/features/properties/screens';
+import { documentScreens } from '@/features/documents/screens';
+import { inviteScreens, workerHomeScreens } from '@/features/invites/screens';
 import { workerScreens } from '@/features/workers/screens';
 import type { ScreenTable } from './params';
 
 /** The first of each table is where its users start. */
 export const signedOutScreens: ScreenTable = {
   ...signInScreens,
+  ...inviteScreens,
 };
 
 export const onboardingScreens: ScreenTable = newcomerScreens;
@@ -21,5 +24,7 @@ export const signedInScreens: ScreenTable = {
   ...workerScreens,
   ...propertyScreens,
   ...occupancyScreens,
+  ...workerHomeScreens,
+  ...documentScreens,
   ...housingScreens,
 };

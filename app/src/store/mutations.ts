@@ -1,9 +1,8 @@
 import type { Call } from '@housing/domain';
 import { useCallback, useState } from 'react';
-import { t } from '@/i18n';
 import type { Failure, Outcome } from '@/services/failure';
-import { presentFile } from '@/services/files';
 import type { FileAction } from '@/services/fileTypes';
+import { openFile } from '@/services/openFile';
 import { showToast } from '@/services/toast';
 import { sendCall, type SendInput, type SendOptions, type SendReply } from './sendCall';
 import { useAppDispatch } from './state';
@@ -71,10 +70,7 @@ export function defineDownload<C extends Call & { reply: 'file' }>(
       isFetching: isSending,
       open: async (input, name, action = 'share') => {
         const bytes = (await run(input)) as ArrayBuffer | undefined;
-        if (!bytes) return;
-        await presentFile({ name, bytes }, action).catch(() =>
-          showToast(t('common.fileFailed'), 'bad'),
-        );
+        if (bytes) await openFile({ name, bytes }, action);
       },
     };
   };

@@ -1,5 +1,14 @@
 import { z } from 'zod';
-import { call, daySchema, idSchema, lineField, pageFields, pageOf, selectionSchema } from '../common';
+import {
+  bulkOf,
+  call,
+  daySchema,
+  idSchema,
+  lineField,
+  pageFields,
+  pageOf,
+  selectionSchema,
+} from '../common';
 
 export const MAX_CERTIFICATES_PER_PDF = 1000;
 
@@ -25,7 +34,9 @@ export type Certificate = z.infer<typeof certificateSchema>;
 
 /** Part of a worker's name or ID number. */
 const searchSchema = z.object({ search: lineField(0, 100).optional() });
-const filterSchema = searchSchema.extend({ status: certificateSchema.shape.status.default('valid') });
+const filterSchema = searchSchema.extend({
+  status: certificateSchema.shape.status.default('valid'),
+});
 export type CertificateFilter = z.infer<typeof filterSchema>;
 
 const idsSchema = z.object({ ids: z.array(idSchema) });
@@ -37,10 +48,7 @@ export const certificateCalls = {
     summary: 'Issue certificates to housed workers; one who has a valid one keeps it',
     roles: ['staff'],
     input: z.object({ workerIds: selectionSchema }),
-    reply: z.object({
-      done: z.array(z.object({ workerId: idSchema, id: idSchema, number: z.string() })),
-      skipped: z.array(z.object({ workerId: idSchema, reason: z.string() })),
-    }),
+    reply: bulkOf(z.object({ workerId: idSchema, id: idSchema, number: z.string() })),
   }),
   list: call({
     method: 'GET',
@@ -94,6 +102,8 @@ export const certificateCalls = {
     path: '/me/certificate',
     summary: "The worker's valid certificate with its PDF, for their phone to keep",
     roles: ['worker'],
-    reply: z.object({ certificate: certificateSchema.extend({ pdfBase64: z.string() }).nullable() }),
+    reply: z.object({
+      certificate: certificateSchema.extend({ pdfBase64: z.string() }).nullable(),
+    }),
   }),
 };

@@ -1,6 +1,14 @@
 import { z } from 'zod';
 import { sessionSchema } from '../accounts';
-import { call, daySchema, idSchema, instantSchema, selectionSchema, tidyCode } from '../common';
+import {
+  bulkSchema,
+  call,
+  daySchema,
+  idSchema,
+  instantSchema,
+  selectionSchema,
+  tidyCode,
+} from '../common';
 import { messageCode } from '../messages';
 
 /** Without the look-alikes 0, O, 1, I and L. */
@@ -62,10 +70,7 @@ export const inviteCalls = {
     summary: 'Who would get a slip, and who would be skipped',
     roles: ['company'],
     input: slipsSchema,
-    reply: z.object({
-      done: z.array(z.object({ workerId: idSchema })),
-      skipped: z.array(z.object({ workerId: idSchema, reason: z.string() })),
-    }),
+    reply: bulkSchema,
   }),
   printSlips: call({
     method: 'POST',

@@ -4,10 +4,21 @@ import { anyId } from '../platform/database/expressions';
 import type { Download } from '../platform/http/route';
 import { inBoth } from '../platform/pdf/renderPdf';
 import { notFound } from '../platform/refusal';
-import { certificateColumns, detailOf, visibleCertificates, type CertificateQuery, type Reader } from './certificateQueries';
+import {
+  certificateColumns,
+  detailOf,
+  visibleCertificates,
+  type CertificateQuery,
+  type Reader,
+} from './certificateQueries';
 import { codeLine, dayLine, nameLine, renderForms, type Form } from './forms';
 
-type Printed = Certificate & { idNumber: string; address: string; licenceNo: string; startDate: Day };
+type Printed = Certificate & {
+  idNumber: string;
+  address: string;
+  licenceNo: string;
+  startDate: Day;
+};
 
 function readForPrint(certificates: CertificateQuery): Promise<Printed[]> {
   return certificates
@@ -30,7 +41,11 @@ function formOf(certificate: Printed): Form {
     number: certificate.number,
     warning: isRevoked ? inBoth('pdfRevoked') : null,
     sections: [
-      [nameLine('pdfWorker', certificate.workerName), codeLine('pdfIdNumber', certificate.idNumber), nameLine('pdfCompany', certificate.companyName)],
+      [
+        nameLine('pdfWorker', certificate.workerName),
+        codeLine('pdfIdNumber', certificate.idNumber),
+        nameLine('pdfCompany', certificate.companyName),
+      ],
       [
         nameLine('pdfProperty', certificate.propertyName),
         nameLine('pdfAddress', certificate.address),
@@ -49,12 +64,19 @@ function formOf(certificate: Printed): Form {
 }
 
 export async function printCertificates(reader: Reader, { ids }: { ids: Id[] }): Promise<Download> {
-  const found = await readForPrint(visibleCertificates(reader).where('certificates.id', '=', anyId(ids)));
+  const found = await readForPrint(
+    visibleCertificates(reader).where('certificates.id', '=', anyId(ids)),
+  );
   if (found.length < ids.length) throw notFound();
-  return renderForms(`${ids.length === 1 ? found[0]?.number : 'certificates'}.pdf`, found.map(formOf));
+  return renderForms(
+    `${ids.length === 1 ? found[0]?.number : 'certificates'}.pdf`,
+    found.map(formOf),
+  );
 }
 
-export async function showMyCertificate(worker: Context<'worker'>): Promise<CallReply<typeof certificateCalls.showMine>> {
+export async function showMyCertificate(
+  worker: Context<'worker'>,
+): Promise<CallReply<typeof certificateCalls.showMine>> {
   const [mine] = await readForPrint(visibleCertificates(worker).where('endedAt', 'is', null));
   if (!mine) return { certificate: null };
   const { bytes } = await renderForms(`${mine.number}.pdf`, [formOf(mine)]);

@@ -8,8 +8,16 @@ export type Reader = Context<'company' | 'staff' | 'worker'>;
 export type CertificateQuery = SelectQueryBuilder<Tables, 'certificates' | 'assignments', object>;
 
 /** A lookup by key from a row of `assignments`, which costs nothing for rows that are not shown. */
-export function detailOf(table: 'workers' | 'companies' | 'properties' | 'contracts', column: string): RawBuilder<string> {
-  const key = { workers: 'workerId', companies: 'companyId', properties: 'propertyId', contracts: 'contractId' }[table];
+export function detailOf(
+  table: 'workers' | 'companies' | 'properties' | 'contracts',
+  column: string,
+): RawBuilder<string> {
+  const key = {
+    workers: 'workerId',
+    companies: 'companyId',
+    properties: 'propertyId',
+    contracts: 'contractId',
+  }[table];
   return sql`(select ${sql.ref(column)} from ${sql.table(table)} where id = ${sql.ref(`assignments.${key}`)})`;
 }
 
@@ -31,12 +39,16 @@ export const certificateColumns = [
   'certificates.id',
   'number',
   'issuedAt',
-  sql<Certificate['status']>`case when ended_at is null then 'valid' else 'revoked' end`.as('status'),
+  sql<Certificate['status']>`case when ended_at is null then 'valid' else 'revoked' end`.as(
+    'status',
+  ),
   sql<Day>`coalesce(${revokedOn}, ${lastDayOfAssignment})`.as('validUntil'),
 ] as const;
 
 export function visibleCertificates({ db, caller }: Reader): CertificateQuery {
-  const all = db.selectFrom('certificates').innerJoin('assignments', 'assignments.id', 'certificates.assignmentId');
+  const all = db
+    .selectFrom('certificates')
+    .innerJoin('assignments', 'assignments.id', 'certificates.assignmentId');
   if (caller.role === 'staff') return all;
   return caller.role === 'worker'
     ? all.where('workerId', '=', caller.workerId)
@@ -44,7 +56,10 @@ export function visibleCertificates({ db, caller }: Reader): CertificateQuery {
 }
 
 /** For a row of `assignments`: every word is in the worker's name or ID number, or in `also`. */
-export function matchesSearch(search = '', also: RawBuilder<string> = sql`''`): RawBuilder<boolean> {
+export function matchesSearch(
+  search = '',
+  also: RawBuilder<string> = sql`''`,
+): RawBuilder<boolean> {
   const words = searchForm(search).split(' ').filter(Boolean);
   if (words.length === 0) return sql`true`;
   return sql`(

@@ -1,4 +1,11 @@
-import { idSchema, type ComplianceFile, type documentCalls, type Id, type Page, type PageInput } from '@housing/domain';
+import {
+  idSchema,
+  type ComplianceFile,
+  type documentCalls,
+  type Id,
+  type Page,
+  type PageInput,
+} from '@housing/domain';
 import { sql, type RawBuilder } from 'kysely';
 import type { Context } from '../platform/context';
 import { readCursor, toPage } from '../platform/database/paging';
@@ -16,7 +23,10 @@ function isVisibleTo({ caller }: Reader): RawBuilder<boolean> {
     where company_id = ${caller.companyId} and (is_active or status = 'ended'))`;
 }
 
-export async function listCompliance(reader: Reader, page: PageInput): Promise<Page<ComplianceFile>> {
+export async function listCompliance(
+  reader: Reader,
+  page: PageInput,
+): Promise<Page<ComplianceFile>> {
   const documents = sql<ComplianceFile['documents']>`(
     select coalesce(json_agg(json_build_object('id', id::text, 'kind', kind, 'uploadedOn', uploaded_on)), '[]')
     from compliance_documents where property_id = properties.id
@@ -32,15 +42,35 @@ export async function listCompliance(reader: Reader, page: PageInput): Promise<P
   return toPage(rows, page, ({ id }) => id);
 }
 
-export async function uploadCompliance(staff: Context<'staff'>, { id, kind, file }: InputOf<typeof documentCalls.uploadCompliance>): Promise<void> {
+export async function uploadCompliance(
+  staff: Context<'staff'>,
+  { id, kind, file }: InputOf<typeof documentCalls.uploadCompliance>,
+): Promise<void> {
   const { db, today } = staff;
-  if (!file.bytes.subarray(0, 1024).includes('%PDF-')) throw refuse('documentNotPdf', { field: 'file' });
+  if (!file.bytes.subarray(0, 1024).includes('%PDF-'))
+    throw refuse('documentNotPdf', { field: 'file' });
   await lockProperties(staff, [id]);
-  await db.selectFrom('properties').select('id').where('id', '=', id).where(isVisibleTo(staff)).executeTakeFirstOrThrow(notFound);
-  const replaced = await db.deleteFrom('complianceDocuments').where('propertyId', '=', id).where('kind', '=', kind).returning('fileKey').execute();
-  await discardFiles(staff, replaced.map(({ fileKey }) => fileKey));
+  await db
+    .selectFrom('properties')
+    .select('id')
+    .where('id', '=', id)
+    .where(isVisibleTo(staff))
+    .executeTakeFirstOrThrow(notFound);
+  const replaced = await db
+    .deleteFrom('complianceDocuments')
+    .where('propertyId', '=', id)
+    .where('kind', '=', kind)
+    .returning('fileKey')
+    .execute();
+  await discardFiles(
+    staff,
+    replaced.map(({ fileKey }) => fileKey),
+  );
   const fileKey = await storeFile(staff, file.bytes);
-  await db.insertInto('complianceDocuments').values({ propertyId: id, kind, fileKey, uploadedOn: today }).execute();
+  await db
+    .insertInto('complianceDocuments')
+    .values({ propertyId: id, kind, fileKey, uploadedOn: today })
+    .execute();
 }
 
 export async function readCompliance(reader: Reader, { id }: { id: Id }): Promise<Download> {
@@ -51,5 +81,9 @@ export async function readCompliance(reader: Reader, { id }: { id: Id }): Promis
     .where('complianceDocuments.id', '=', id)
     .where(isVisibleTo(reader))
     .executeTakeFirstOrThrow(notFound);
-  return { contentType: 'application/pdf', filename: `${kind}.pdf`, bytes: await readStoredFile(reader, fileKey) };
+  return {
+    contentType: 'application/pdf',
+    filename: `${kind}.pdf`,
+    bytes: await readStoredFile(reader, fileKey),
+  };
 }

@@ -18,7 +18,10 @@ function periodLines(period: ContractPeriod): FormLine[] {
   ];
 }
 
-export async function printContract(reader: Context<'company' | 'staff'>, { id }: { id: Id }): Promise<Download> {
+export async function printContract(
+  reader: Context<'company' | 'staff'>,
+  { id }: { id: Id },
+): Promise<Download> {
   const contract = await showContract(reader, { id });
   const { status, leavingBeds, leavingOn } = contract;
   const { crNumber, address, licenceNo } = await reader.db

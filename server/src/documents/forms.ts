@@ -50,7 +50,10 @@ export function codeLine(label: MessageCode, code: string | number): FormLine {
 }
 
 export function dayLine(label: MessageCode, day: Day): FormLine {
-  return { label: inBoth(label), value: `${isolateCode(formatDay(day, 'en'))}  ·  ${isolateName(formatDay(day, 'ar'))}` };
+  return {
+    label: inBoth(label),
+    value: `${isolateCode(formatDay(day, 'en'))}  ·  ${isolateName(formatDay(day, 'ar'))}`,
+  };
 }
 
 export function renderForms(filename: string, forms: Form[]): Promise<Download> {

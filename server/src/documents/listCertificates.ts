@@ -1,9 +1,26 @@
-import { idSchema, MAX_SELECTION, type Certificate, type CertificateFilter, type Id, type Page, type PageInput, type PlacedWorker } from '@housing/domain';
+import {
+  idSchema,
+  MAX_SELECTION,
+  type Certificate,
+  type CertificateFilter,
+  type Id,
+  type Page,
+  type PageInput,
+  type PlacedWorker,
+} from '@housing/domain';
 import { sql, type SelectQueryBuilder } from 'kysely';
 import type { Work } from '../platform/context';
 import { readCursor, toPage } from '../platform/database/paging';
 import type { Tables } from '../platform/database/tables';
-import { certificateColumns, detailOf, matchesSearch, placedWorkerColumns, visibleCertificates, type CertificateQuery, type Reader } from './certificateQueries';
+import {
+  certificateColumns,
+  detailOf,
+  matchesSearch,
+  placedWorkerColumns,
+  visibleCertificates,
+  type CertificateQuery,
+  type Reader,
+} from './certificateQueries';
 
 type Search = Pick<CertificateFilter, 'search'>;
 
@@ -14,19 +31,33 @@ function matching(reader: Reader, { search, status }: CertificateFilter): Certif
     .orderBy('certificates.id', 'desc');
 }
 
-export async function listCertificates(reader: Reader, input: CertificateFilter & PageInput): Promise<Page<Certificate>> {
+export async function listCertificates(
+  reader: Reader,
+  input: CertificateFilter & PageInput,
+): Promise<Page<Certificate>> {
   const after = readCursor(input, idSchema);
-  const query = matching(reader, input).select(certificateColumns).limit(input.limit + 1);
+  const query = matching(reader, input)
+    .select(certificateColumns)
+    .limit(input.limit + 1);
   const rows = await (after ? query.where('certificates.id', '<', after) : query).execute();
   return toPage(rows, input, ({ id }) => id);
 }
 
-export async function listCertificateIds(reader: Reader, filter: CertificateFilter): Promise<{ ids: Id[] }> {
-  const rows = await matching(reader, filter).select('certificates.id').limit(MAX_SELECTION).execute();
+export async function listCertificateIds(
+  reader: Reader,
+  filter: CertificateFilter,
+): Promise<{ ids: Id[] }> {
+  const rows = await matching(reader, filter)
+    .select('certificates.id')
+    .limit(MAX_SELECTION)
+    .execute();
   return { ids: rows.map(({ id }) => id) };
 }
 
-function needing({ db, today }: Work, { search }: Search): SelectQueryBuilder<Tables, 'assignments', object> {
+function needing(
+  { db, today }: Work,
+  { search }: Search,
+): SelectQueryBuilder<Tables, 'assignments', object> {
   return db
     .selectFrom('assignments')
     .where('endedAt', 'is', null)
@@ -36,7 +67,10 @@ function needing({ db, today }: Work, { search }: Search): SelectQueryBuilder<Ta
     .orderBy('workerId');
 }
 
-export async function listNeeding(work: Work, input: Search & PageInput): Promise<Page<PlacedWorker>> {
+export async function listNeeding(
+  work: Work,
+  input: Search & PageInput,
+): Promise<Page<PlacedWorker>> {
   const rows = await needing(work, input)
     .select(placedWorkerColumns)
     .where('workerId', '>', readCursor(input, idSchema) ?? '0')

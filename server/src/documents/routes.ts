@@ -4,7 +4,12 @@ import { printCertificates, showMyCertificate } from './certificatePdf';
 import { listCompliance, readCompliance, uploadCompliance } from './compliance';
 import { printContract } from './contractPdf';
 import { issueCertificates } from './issueCertificates';
-import { listCertificateIds, listCertificates, listNeeding, listNeedingIds } from './listCertificates';
+import {
+  listCertificateIds,
+  listCertificates,
+  listNeeding,
+  listNeedingIds,
+} from './listCertificates';
 
 export const documentRoutes = [
   route(certificateCalls.issue, issueCertificates),

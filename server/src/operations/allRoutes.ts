@@ -3,6 +3,7 @@ import { contractRoutes } from '../contracts/routes';
 import { assignmentRoutes } from '../housing/assignmentRoutes';
 import { bedMapRoutes } from '../housing/bedMap/routes';
 import { occupancyRoutes } from '../housing/occupancy/routes';
+import { documentRoutes } from '../documents/routes';
 import { noticeRoutes } from '../notices/routes';
 import type { Route } from '../platform/http/route';
 import { propertyRoutes } from '../properties/routes';
@@ -21,4 +22,5 @@ export const allRoutes: Route[] = [
   bedMapRoutes,
   occupancyRoutes,
   dashboardRoutes,
+  documentRoutes,
 ].flat();

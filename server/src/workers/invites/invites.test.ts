@@ -87,7 +87,7 @@ test(
     expect(await company.call(planSlips, { workerIds })).toEqual({
       done: [{ workerId: id }],
       skipped: [
-        { workerId: joinedId, reason: 'inviteSignedIn' },
+        { workerId: joinedId, reason: 'inviteSignedIn', name: expect.any(String) },
         { workerId: stranger.id, reason: 'notFound' },
       ],
     });

@@ -47,6 +47,7 @@ export async function planSlips(
       .map((workerId) => ({
         workerId,
         reason: found.has(workerId) ? 'inviteSignedIn' : 'notFound',
+        name: found.get(workerId)?.name,
       })),
   };
 }

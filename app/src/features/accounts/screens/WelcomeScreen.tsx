@@ -1,6 +1,6 @@
 import { addressSchema } from '@housing/domain';
 import type { ReactElement } from 'react';
-import { Button, Card, ErrorStrip, Screen } from '@/components';
+import { Button, Card, ErrorStrip, Screen, Shortcut } from '@/components';
 import { useCallForm } from '@/hooks';
 import { t } from '@/i18n';
 import { go } from '@/navigation/go';
@@ -23,6 +23,13 @@ export function WelcomeScreen(): ReactElement {
         <ErrorStrip message={form.message} />
         <Button label={t('accounts.sendCode')} onPress={form.submit} busy={form.isSaving} />
       </Card>
+      <Shortcut
+        icon="key"
+        tone="good"
+        title={t('invites.haveCode')}
+        hint={t('invites.forWorkers')}
+        onPress={() => go.to('InviteCode')}
+      />
       <SampleAccounts />
     </Screen>
   );
