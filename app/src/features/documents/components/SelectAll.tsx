@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { Button, Row } from '@/components';
 import type { Selection } from '@/hooks';
 import { t } from '@/i18n';
-import type { Mutation } from '@/store/mutations';
+import type { Mutation } from '@/store';
 
 interface SelectAllProps<Filter> {
   matchingIds: Mutation<Filter, { ids: Id[] }>;

@@ -1,6 +1,7 @@
 import { type ReactElement, useState } from 'react';
 import { ActionRow, Button, IconButton, Rows, SelectionBar, Sheet } from '@/components';
 import { MarkLeftSheet, MoveSheet, ReleaseSheet } from '@/features/housing';
+import { SlipsSheet } from '@/features/invites/components/SlipsSheet';
 import type { Selection } from '@/hooks';
 import { t } from '@/i18n';
 import { go } from '@/navigation/go';
@@ -9,6 +10,7 @@ import { SetCrewSheet } from './SetCrewSheet';
 const MORE_ACTIONS = [
   { icon: 'swap-horizontal', title: t('housing.moveToProperty'), sheet: MoveSheet },
   { icon: 'people', title: t('workers.setCrew'), sheet: SetCrewSheet },
+  { icon: 'key', title: t('invites.slips'), sheet: SlipsSheet },
   { icon: 'person-remove', tone: 'bad', title: t('housing.markLeft'), sheet: MarkLeftSheet },
 ] as const;
 

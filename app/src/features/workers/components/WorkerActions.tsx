@@ -2,11 +2,12 @@ import type { WorkerDetail } from '@housing/domain';
 import { type ReactElement, useState } from 'react';
 import { Button, Column, Row } from '@/components';
 import { BedPickerSheet, MarkLeftSheet, ReleaseSheet } from '@/features/housing';
+import { InviteSheet } from '@/features/invites/components/InviteSheet';
 import { t } from '@/i18n';
 import { RestoreSheet } from './RestoreSheet';
 
 export function WorkerActions({ worker }: { worker: WorkerDetail }): ReactElement {
-  const [open, setOpen] = useState<'restore' | 'bed' | 'release' | 'markLeft'>();
+  const [open, setOpen] = useState<'restore' | 'bed' | 'release' | 'markLeft' | 'invite'>();
   const close = (): void => setOpen(undefined);
   const secondary = (action: 'release' | 'markLeft'): ReactElement => (
     <Button
@@ -27,6 +28,12 @@ export function WorkerActions({ worker }: { worker: WorkerDetail }): ReactElemen
             label={t(worker.bed ? 'housing.moveOrSwap' : 'housing.assign')}
             onPress={() => setOpen('bed')}
           />
+          <Button
+            kind="tonal"
+            icon="key"
+            label={t('invites.invite')}
+            onPress={() => setOpen('invite')}
+          />
           <Row align="flex-start">
             {worker.bed && secondary('release')}
             {secondary('markLeft')}
@@ -35,6 +42,7 @@ export function WorkerActions({ worker }: { worker: WorkerDetail }): ReactElemen
       )}
       {open === 'restore' && <RestoreSheet worker={worker} onClose={close} />}
       {open === 'bed' && <BedPickerSheet worker={worker} onClose={close} />}
+      {open === 'invite' && <InviteSheet worker={worker} onClose={close} />}
       {open === 'release' && <ReleaseSheet workerIds={[worker.id]} onClose={close} />}
       {open === 'markLeft' && <MarkLeftSheet workerIds={[worker.id]} onClose={close} />}
     </>

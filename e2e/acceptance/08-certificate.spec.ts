@@ -1,0 +1,39 @@
+import { execFileSync } from 'node:child_process';
+import { certificateCalls, inviteCalls } from '@housing/domain';
+import { expect, test } from '../support';
+
+test('8. staff issue a certificate, and the worker shares its PDF, even offline', async ({
+  app,
+  t,
+  standIn,
+}) => {
+  const staff = await standIn.as('staff');
+  const { workerId, workerName } = (await staff.call(certificateCalls.listNeeding, {})).items[0]!;
+  await app.open(staff, 'Certificates');
+  await app.tap(workerName);
+  await app.tap(t('documents.issue'));
+  await expect(app.text(t('documents.issued', { number: 1 }))).toBeVisible();
+  const issued = (await staff.call(certificateCalls.list, {})).items[0]!;
+  expect(issued.workerId).toBe(workerId);
+
+  const manager = await standIn.as('company-large');
+  const { code } = await manager.call(inviteCalls.invite, { id: workerId });
+  await app.open();
+  await app.tap(t('invites.haveCode'));
+  await app.field(t('invites.code')).fill(code);
+  await app.tap(t('accounts.signIn'));
+  await app.tap(t('documents.certificate'));
+  await expect(app.control(t('common.share'))).toBeVisible();
+
+  await app.setOffline(true);
+  await expect(async () => {
+    await app.page.reload();
+    await expect(app.control(t('common.share'))).toBeVisible();
+  }).toPass();
+  const download = app.page.waitForEvent('download');
+  await app.tap(t('common.share'));
+  const text = execFileSync('pdftotext', [await (await download).path(), '-'], {
+    encoding: 'utf8',
+  });
+  expect(text).toContain(issued.number);
+});
