@@ -9,7 +9,7 @@ const TEMPLATE = `
 #set text(size: 8pt)
 #let words = data.words
 #let spot(label, value) = [#text(fill: grey, label.en) #strong(value) #text(fill: grey, label.ar)]
-#let slip(it) = block(height: 56mm, inset: 4mm, breakable: false, align(center + horizon, stack(
+#let slip(it) = block(width: 100%, height: 56mm, inset: 4mm, breakable: false, align(center + horizon, stack(
   spacing: 2.8mm,
   text(size: if it.name.clusters().len() > 40 { 8pt } else { 12pt }, strong(it.name)),
   text(fill: grey, it.hint),

@@ -50,7 +50,7 @@ export function InviteSheet({ worker, onClose }: InviteSheetProps): ReactElement
           {invite.code}
         </Text>
       </Card>
-      {byText && (
+      {byText && worker.phone && (
         <Note
           tone="good"
           icon="checkmark-circle"
