@@ -1,5 +1,6 @@
 import { inTransaction, type Work } from '../platform/context';
 import { addCast } from './accounts';
+import { addSampleCertificates } from './certificates';
 import { addSampleContracts } from './contracts';
 import { houseSampleWorkers } from './housing';
 import { addSampleWorkerAccount } from './invites';
@@ -17,6 +18,7 @@ export function addSampleData(outer: Work): Promise<void> {
     const workers = await addSampleWorkers(scene);
     await houseSampleWorkers(scene, workers);
     await addSampleCheckIns(scene, workers);
+    await addSampleCertificates(scene, workers);
     await addSampleWorkerAccount(scene);
     await work.db.deleteFrom('outbox').execute();
   });
