@@ -17,6 +17,7 @@ test('from a new install, a user signs up as a company and completes onboarding'
   for (const figure of ['booked', 'assigned', 'free'] as const) {
     await expect(page.getByRole('group', { name: `${t(`dashboard.${figure}`)}: 0` })).toBeVisible();
   }
+  await expect(app.control(t('menu.Browse')).first()).toBeVisible();
 
   const token = await page.evaluate(() => localStorage.getItem('token'));
   expect(await standIn.caller(token!)(accountCalls.showProfile, {})).toMatchObject({

@@ -1,9 +1,10 @@
 import type { ReactElement } from 'react';
-import { ActionRow, Card, Column, Rows, Text } from '@/components';
+import { ActionRow, Button, Card, Column, Rows, Text } from '@/components';
 import { t } from '@/i18n';
 import { go } from '@/navigation/go';
 
 export function FirstSteps({ workers }: { workers: number }): ReactElement {
+  const browse = (): void => go.to('Browse');
   return (
     <Card gap="sm">
       <Column gap="none">
@@ -13,6 +14,12 @@ export function FirstSteps({ workers }: { workers: number }): ReactElement {
         <Text variant="detail">{t('dashboard.emptyHint')}</Text>
       </Column>
       <Rows>
+        <ActionRow
+          icon="calendar"
+          title={t('dashboard.step.book')}
+          hint={t('dashboard.step.bookHint')}
+          onPress={browse}
+        />
         <ActionRow
           icon={workers > 0 ? 'checkmark-circle' : 'people'}
           tone={workers > 0 ? 'good' : 'brand'}
@@ -34,6 +41,7 @@ export function FirstSteps({ workers }: { workers: number }): ReactElement {
           onPress={() => go.to('FillBeds')}
         />
       </Rows>
+      <Button icon="search" label={t('menu.Browse')} onPress={browse} />
     </Card>
   );
 }

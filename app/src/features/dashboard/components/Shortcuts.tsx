@@ -6,6 +6,7 @@ import { go } from '@/navigation/go';
 import type { Tone } from '@/theme';
 
 const shortcuts = [
+  { screen: 'Browse', icon: 'search', tone: 'indigo', title: t('dashboard.browse') },
   { screen: 'ImportWorkers', icon: 'cloud-upload', tone: 'good', title: t('workers.import') },
   { screen: 'Workers', icon: 'people', tone: 'pink', title: t('menu.Workers') },
 ] as const satisfies { screen: string; icon: IconName; tone: Tone; title: string }[];
