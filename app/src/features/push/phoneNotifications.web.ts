@@ -1,0 +1,2 @@
+/** A browser shows notices inside the app only. */
+export async function showOnPhone(): Promise<void> {}
