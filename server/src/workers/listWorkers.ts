@@ -35,11 +35,17 @@ export async function listWorkers(
   const remaining = after
     ? matching.where(sql<boolean>`(search_name, id) > (${after[0]}, ${after[1]})`)
     : matching;
-  const rows = await remaining
+  // The page is cut first, so that beds are looked up for its rows alone whatever the plan.
+  const cut = remaining
+    .selectAll()
+    .orderBy('searchName')
+    .orderBy('id')
+    .limit(input.limit + 1);
+  const rows = await viewer.db
+    .selectFrom(cut.as('workers'))
     .select([...workerColumns, 'searchName'])
     .orderBy('searchName')
     .orderBy('id')
-    .limit(input.limit + 1)
     .execute();
   const page = toPage(rows, input, ({ searchName, id }) => [searchName, id]);
   if (!after && !page.next) return { ...page, total: rows.length };
