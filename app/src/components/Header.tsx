@@ -10,7 +10,7 @@ import { Initial, type IconName } from './Icon';
 import { Column, Row } from './Layout';
 import { Text } from './Text';
 
-interface HeaderAction {
+export interface HeaderAction {
   icon: IconName;
   label: string;
   onPress: () => void;

@@ -1,11 +1,14 @@
 import { accountScreens, newcomerScreens, signInScreens } from '@/features/accounts/screens';
 import { bedMapScreens } from '@/features/bedMap/screens';
 import { dashboardScreens } from '@/features/dashboard/screens';
+import { consoleScreens } from '@/features/console/screens';
+import { contractScreens } from '@/features/contracts/screens';
 import { housingScreens } from '@/features/housing/screens';
 import { occupancyScreens } from '@/features/occupancy/screens';
 import { propertyScreens } from '@/features/properties/screens';
 import { documentScreens } from '@/features/documents/screens';
 import { inviteScreens, workerHomeScreens } from '@/features/invites/screens';
+import { noticeScreens } from '@/features/notices/screens';
 import { workerScreens } from '@/features/workers/screens';
 import type { ScreenTable } from './params';
 
@@ -21,6 +24,9 @@ export const signedInScreens: ScreenTable = {
   ...accountScreens,
   ...dashboardScreens,
   ...bedMapScreens,
+  ...contractScreens,
+  ...consoleScreens,
+  ...noticeScreens,
   ...workerScreens,
   ...propertyScreens,
   ...occupancyScreens,

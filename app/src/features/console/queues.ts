@@ -1,0 +1,22 @@
+import type { ComponentType } from 'react';
+import type { IconName } from '@/components';
+import { BookingQueue, useWaitingBookingCount } from '@/features/contracts/components/BookingQueue';
+import { t } from '@/i18n';
+
+export interface Queue {
+  label: string;
+  icon: IconName;
+  useCount: () => number | undefined;
+  /** A `PagedList` of what waits. */
+  List: ComponentType;
+}
+
+/** The console's tabs. It opens on the first. */
+export const queues: [Queue, ...Queue[]] = [
+  {
+    label: t('menu.Bookings'),
+    icon: 'calendar',
+    useCount: useWaitingBookingCount,
+    List: BookingQueue,
+  },
+];

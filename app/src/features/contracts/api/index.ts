@@ -1,0 +1,15 @@
+import { contractCalls, unitCalls } from '@housing/domain';
+import { defineMutation, definePagedQuery, defineQuery } from '@/store';
+
+export const useUnit = defineQuery(unitCalls.show);
+export const useQuote = defineQuery(contractCalls.quote);
+export const useContracts = definePagedQuery(contractCalls.list);
+export const useContract = defineQuery(contractCalls.show);
+export const useBook = defineMutation(contractCalls.book);
+export const useApprove = defineMutation(contractCalls.approve);
+export const useReject = defineMutation(contractCalls.reject);
+export const useCancel = defineMutation(contractCalls.cancel);
+export const useUndoCancel = defineMutation(contractCalls.undoCancel);
+export const useWithdraw = defineMutation(contractCalls.withdraw);
+export const useRenew = defineMutation(contractCalls.renew);
+export const useGiveBack = defineMutation(contractCalls.giveBack);

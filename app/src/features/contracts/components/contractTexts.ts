@@ -1,0 +1,52 @@
+import {
+  AUTOMATIC_REJECTIONS,
+  daysBetween,
+  isolateName,
+  type ContractRow,
+  type ContractStatus,
+  type Day,
+} from '@housing/domain';
+import type { PillProps } from '@/components';
+import { format, t } from '@/i18n';
+import type { Tone } from '@/theme';
+
+const ENDS_SOON_DAYS = 14;
+
+const statusTones: Record<ContractStatus, Tone> = {
+  requested: 'info',
+  active: 'good',
+  ending: 'caution',
+  ended: 'neutral',
+  rejected: 'bad',
+  cancelled: 'neutral',
+};
+
+export function statusPill({ status, hasStarted, startDate }: ContractRow): PillProps {
+  const label =
+    status === 'active' && !hasStarted
+      ? t('contracts.starts', { date: format.day(startDate, 'd MMM') })
+      : t(`contracts.status.${status}`);
+  return { label, tone: statusTones[status] };
+}
+
+/** Nothing renews by itself, so an active contract near its end needs a decision. */
+export function endsSoon({ status, lastDay }: ContractRow, today: Day): boolean {
+  return status === 'active' && daysBetween(today, lastDay) <= ENDS_SOON_DAYS;
+}
+
+export function placeText(place: Pick<ContractRow, 'city' | 'genderDesignation'>): string {
+  return `${t(`common.city.${place.city}`)} · ${t(`common.housingFor.${place.genderDesignation}`)}`;
+}
+
+export function bedsText(count: number): string {
+  return t('common.beds', { count });
+}
+
+export function periodText(from: Day, to: Day): string {
+  return t('contracts.period', { from, to });
+}
+
+export function rejectionText(reason: string): string {
+  const automatic = AUTOMATIC_REJECTIONS.find((code) => code === reason);
+  return automatic ? t(`contracts.rejection.${automatic}`) : isolateName(reason);
+}

@@ -1,0 +1,19 @@
+import type { ReactElement } from 'react';
+import { QueryView, Screen } from '@/components';
+import { useUnit } from '../api';
+import { t } from '@/i18n';
+import type { ScreenProps } from '@/navigation/params';
+import { BookingForm } from '../components/BookingForm';
+import { useLastKnown } from '../components/useLastKnown';
+
+export function BookBedsScreen({ route: { params } }: ScreenProps<'BookBeds'>): ReactElement {
+  const query = useUnit({ id: params.id });
+  // A property that leaves Browse must not take the draft and its refusal off the screen.
+  const unit = useLastKnown(query.data);
+  if (unit) return <BookingForm unit={unit} bedCount={params.bedCount} />;
+  return (
+    <Screen title={t('contracts.bookBeds')}>
+      <QueryView query={query}>{() => null}</QueryView>
+    </Screen>
+  );
+}

@@ -1,0 +1,8 @@
+import type { NoticeTarget } from '@housing/domain';
+import { go } from '@/navigation/go';
+
+/** What opens the record that a notice is about, where the app has a screen for it. */
+export function openerOf({ type, id }: NoticeTarget): (() => void) | undefined {
+  if (type === 'contract') return () => go.to('Contract', { id });
+  return undefined;
+}
