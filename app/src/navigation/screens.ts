@@ -4,6 +4,7 @@ import { dashboardScreens } from '@/features/dashboard/screens';
 import { consoleScreens } from '@/features/console/screens';
 import { contractScreens } from '@/features/contracts/screens';
 import { housingScreens } from '@/features/housing/screens';
+import { maintenanceScreens } from '@/features/maintenance/screens';
 import { occupancyScreens } from '@/features/occupancy/screens';
 import { propertyScreens } from '@/features/properties/screens';
 import { documentScreens } from '@/features/documents/screens';
@@ -29,6 +30,7 @@ export const signedInScreens: ScreenTable = {
   ...noticeScreens,
   ...workerScreens,
   ...propertyScreens,
+  ...maintenanceScreens,
   ...occupancyScreens,
   ...workerHomeScreens,
   ...documentScreens,

@@ -1,9 +1,12 @@
 import type { ComponentType } from 'react';
 import { PushListener } from '@/features/push/PushListener';
+import { RequestSender } from '@/features/maintenance/queue/RequestSender';
+import { unsentRequests } from '@/features/maintenance/queue/unsentRequests';
 import type { KeptState } from '@/store';
 
 /** The features' own slices, which are saved on the device. */
-export const keptStates: KeptState[] = [];
+export const keptStates: KeptState[] = [unsentRequests];
 
 /** Components that draw nothing and work for as long as someone is signed in. */
 export const backgroundTasks: ComponentType[] = [PushListener];
+export const backgroundTasks: ComponentType[] = [RequestSender];

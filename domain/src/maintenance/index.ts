@@ -1,1 +1,2 @@
-export {};
+export * from './calls';
+export * from './schemas';

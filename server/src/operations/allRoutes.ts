@@ -4,6 +4,7 @@ import { assignmentRoutes } from '../housing/assignmentRoutes';
 import { bedMapRoutes } from '../housing/bedMap/routes';
 import { occupancyRoutes } from '../housing/occupancy/routes';
 import { documentRoutes } from '../documents/routes';
+import { maintenanceRoutes } from '../maintenance/routes';
 import { noticeRoutes } from '../notices/routes';
 import type { Route } from '../platform/http/route';
 import { propertyRoutes } from '../properties/routes';
@@ -13,6 +14,7 @@ import { withdrawalRoute } from './endContracts';
 
 export const allRoutes: Route[] = [
   noticeRoutes,
+  maintenanceRoutes,
   accountRoutes,
   propertyRoutes,
   contractRoutes,

@@ -1,6 +1,7 @@
 import { forgetExpiredSignIns } from '../accounts/sessions';
 import { lapseHolds } from '../contracts/answerRequests';
 import { warnOfEnds } from '../contracts/warnOfEnds';
+import { closeResolvedRequests, tellLeadsOfOverdueJobs } from '../maintenance/deadlines';
 import { forgetExpiredRecords } from '../platform/expiry';
 import type { TimedRule } from '../platform/sweep';
 import { endContractsAndReturnBeds } from './endContracts';
@@ -10,6 +11,8 @@ export const timedRules: TimedRule[] = [
   lapseHolds,
   endContractsAndReturnBeds,
   warnOfEnds,
+  tellLeadsOfOverdueJobs,
+  closeResolvedRequests,
   forgetExpiredSignIns,
   forgetExpiredRecords,
 ];

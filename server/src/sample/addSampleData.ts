@@ -5,6 +5,7 @@ import { addSampleContracts } from './contracts';
 import { houseSampleWorkers } from './housing';
 import { addSampleWorkerAccount } from './invites';
 import { addSampleCheckIns } from './occupancy';
+import { addSampleRequests } from './maintenance';
 import { addSampleProperties } from './properties';
 import { timeTravel, type Scene } from './scene';
 import { addSampleWorkers } from './workers';
@@ -19,7 +20,7 @@ export function addSampleData(outer: Work): Promise<void> {
     await houseSampleWorkers(scene, workers);
     await addSampleCheckIns(scene, workers);
     await addSampleCertificates(scene, workers);
-    await addSampleWorkerAccount(scene);
+    await addSampleRequests(scene, await addSampleWorkerAccount(scene));
     await work.db.deleteFrom('outbox').execute();
   });
 }

@@ -7,7 +7,7 @@ import { deletion } from './deletion';
 import { documents } from './documents';
 import { housing } from './housing';
 import { invites } from './invites';
-import { maintenance } from './maintenance';
+import { jobs, maintenance, newRequest } from './maintenance';
 import { menu } from './menu';
 import { notices } from './notices';
 import { occupancy } from './occupancy';
@@ -25,8 +25,10 @@ export const catalogues = {
   documents,
   housing,
   invites,
+  jobs,
   maintenance,
   menu,
+  newRequest,
   notices,
   occupancy,
   properties,

@@ -1,20 +1,47 @@
-import type { Id, Instant } from '@housing/domain';
-import type { GeneratedAlways } from 'kysely';
+import type {
+  FaultCategory,
+  Id,
+  Instant,
+  JobStatus,
+  RequestEventKind,
+  RequestStatus,
+} from '@housing/domain';
+import type { Generated, GeneratedAlways } from 'kysely';
+
+interface FaultColumns {
+  id: GeneratedAlways<Id>;
+  propertyId: Id;
+  roomId: Id | null;
+  category: FaultCategory;
+  dueAt: Instant;
+  staffId: Id | null;
+}
 
 export interface MaintenanceTables {
-  maintenanceRequests: {
-    id: GeneratedAlways<Id>;
-    propertyId: Id;
-    roomId: Id | null;
+  maintenanceJobs: FaultColumns & { status: JobStatus; leadsTold: Generated<boolean> };
+  maintenanceRequests: FaultColumns & {
     companyId: Id | null;
     raisedBy: Id;
-    category: 'plumbing' | 'electrical' | 'ac' | 'pest' | 'furniture' | 'other';
+    jobId: Id | null;
     description: string;
-    status: 'open' | 'assigned' | 'in_progress' | 'resolved' | 'closed';
+    status: RequestStatus;
     createdAt: Instant;
-    dueAt: Instant;
     resolvedAt: Instant | null;
-    staffId: Id | null;
     resolutionNote: string | null;
+  };
+  requestEvents: {
+    id: GeneratedAlways<Id>;
+    requestId: Id;
+    kind: RequestEventKind;
+    staffId: Id | null;
+    note: string | null;
+    at: Instant;
+  };
+  requestPhotos: {
+    id: GeneratedAlways<Id>;
+    requestId: Id;
+    position: number;
+    fileKey: string;
+    thumbnailKey: string;
   };
 }

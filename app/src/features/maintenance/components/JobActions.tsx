@@ -1,0 +1,114 @@
+import { resolutionSchema, type Id, type JobsOutcome } from '@housing/domain';
+import { useState, type ReactElement } from 'react';
+import { Button, Chips, ListCard, PagedList, Sheet, TextField } from '@/components';
+import { useCallForm } from '@/hooks';
+import { t } from '@/i18n';
+import { showToast } from '@/services/toast';
+import { useAssignees, useAssignJobs, useResolveJobs, useStartJobs } from '../api';
+
+interface JobSheetProps {
+  jobIds: Id[];
+  onDone: (outcome: JobsOutcome | undefined) => void;
+  onClose: () => void;
+}
+
+const presets = (['repaired', 'replaced', 'cleaned', 'noFault'] as const).map((preset) => {
+  const label = t(`jobs.preset.${preset}`);
+  return { value: label, label };
+});
+
+function ResolveSheet({ jobIds, onDone, onClose }: JobSheetProps): ReactElement {
+  const { send } = useResolveJobs();
+  const form = useCallForm({
+    schema: resolutionSchema,
+    defaults: { note: '' },
+    send: ({ note }) => send({ jobIds, note }),
+    onSaved: onDone,
+  });
+  return (
+    <Sheet
+      title={t('jobs.resolve')}
+      form={form}
+      onClose={onClose}
+      action={{ label: t('jobs.markResolved'), onPress: form.submit, busy: form.isSaving }}
+    >
+      <Chips
+        options={presets}
+        value={form.watch('note')}
+        onChange={(note) => form.reset({ note })}
+      />
+      <TextField form={form} name="note" kind="multiline" label={t('jobs.note')} />
+    </Sheet>
+  );
+}
+
+function AssignSheet({ jobIds, onDone, onClose }: JobSheetProps): ReactElement {
+  const staff = useAssignees();
+  const { send, failure, isSending } = useAssignJobs();
+  const assign = async (staffId: Id): Promise<void> => {
+    if (!isSending) onDone((await send({ jobIds, staffId })).data);
+  };
+  return (
+    <Sheet list title={t('jobs.assignTo')} error={failure?.message} onClose={onClose}>
+      <PagedList
+        query={{ ...staff, items: staff.items.filter(({ disabled }) => !disabled) }}
+        empty={{ icon: 'people', title: t('common.noMatches') }}
+        renderItem={({ id, name }) => (
+          <ListCard title={name} initial={name} onPress={() => assign(id)} />
+        )}
+      />
+    </Sheet>
+  );
+}
+
+interface JobActions {
+  /** Buttons that share a row. */
+  buttonsFor: (jobIds: Id[], canStart: boolean) => ReactElement;
+  /** Belongs to the screen, since a list's rows are recycled. */
+  sheet: ReactElement | undefined;
+}
+
+export function useJobActions(afterwards?: () => void): JobActions {
+  const start = useStartJobs();
+  const [open, setOpen] = useState<{ Form: typeof AssignSheet; jobIds: Id[] }>();
+
+  function finish(outcome: JobsOutcome | undefined): void {
+    if (!outcome) return;
+    const counts = { done: outcome.done.length, skipped: outcome.skipped.length };
+    if (counts.skipped === 0) showToast(t('jobs.updated', counts));
+    else showToast(t('jobs.partlyUpdated', counts), 'brand');
+    setOpen(undefined);
+    afterwards?.();
+  }
+
+  const shared = { grow: true, small: true, disabled: start.isSending };
+  return {
+    sheet: open && (
+      <open.Form jobIds={open.jobIds} onDone={finish} onClose={() => setOpen(undefined)} />
+    ),
+    buttonsFor: (jobIds, canStart) => (
+      <>
+        <Button
+          {...shared}
+          kind="secondary"
+          label={t('jobs.assign')}
+          onPress={() => setOpen({ Form: AssignSheet, jobIds })}
+        />
+        {canStart && (
+          <Button
+            {...shared}
+            kind="secondary"
+            label={t('jobs.start')}
+            onPress={async () => finish(await start.run({ jobIds }))}
+          />
+        )}
+        <Button
+          {...shared}
+          kind="tonal"
+          label={t('jobs.resolve')}
+          onPress={() => setOpen({ Form: ResolveSheet, jobIds })}
+        />
+      </>
+    ),
+  };
+}

@@ -1,0 +1,105 @@
+import { isolateName, type RequestDetail } from '@housing/domain';
+import type { ReactElement } from 'react';
+import {
+  ActionRow,
+  Button,
+  Card,
+  Column,
+  FactRow,
+  IconTile,
+  QueryView,
+  Row,
+  Rows,
+  Screen,
+  StatusPill,
+  Text,
+} from '@/components';
+import { format, t } from '@/i18n';
+import { go } from '@/navigation/go';
+import type { ScreenProps } from '@/navigation/params';
+import { showToast } from '@/services/toast';
+import { POLLED, useReopenRequest, useRequest } from '../api';
+import { Countdown, CountdownBar } from '../components/Countdown';
+import { categoryLooks, placeName, statusPill } from '../components/faultLooks';
+import { useJobActions } from '../components/JobActions';
+import { RequestPhotos, RequestTimeline } from '../components/RequestParts';
+
+function Summary({ request }: { request: RequestDetail }): ReactElement {
+  const { category, status, description, dueAt, resolvedAt } = request;
+  return (
+    <Card>
+      <Row gap="md">
+        <IconTile {...categoryLooks[category]} size={48} />
+        <Column gap="none" grow>
+          <Text variant="heading">{t(`maintenance.category.${category}`)}</Text>
+          <Text variant="detail">{placeName(request)}</Text>
+        </Column>
+        <StatusPill {...statusPill(status)} />
+      </Row>
+      {description ? <Text selectable>{isolateName(description)}</Text> : null}
+      {!resolvedAt && <CountdownBar dueAt={dueAt} />}
+      <Row justify="space-between" wrap>
+        <Text variant="detail">{t('maintenance.due', { time: format.instant(dueAt) })}</Text>
+        <Countdown dueAt={dueAt} resolvedAt={resolvedAt} />
+      </Row>
+    </Card>
+  );
+}
+
+function People({ reporterName, staffName, job }: RequestDetail): ReactElement | null {
+  if (!reporterName && !staffName && !job) return null;
+  return (
+    <Card rows>
+      <Rows>
+        {reporterName ? <FactRow label={t('maintenance.reporter')} value={reporterName} /> : null}
+        {staffName ? <FactRow label={t('maintenance.staffMember')} value={staffName} /> : null}
+        {job && job.requestCount > 1 && (
+          <ActionRow
+            icon="layers"
+            title={t('jobs.sameFault')}
+            hint={t('jobs.reports', { count: job.requestCount })}
+            onPress={() => go.to('Maintenance', { jobId: job.id })}
+          />
+        )}
+      </Rows>
+    </Card>
+  );
+}
+
+export function RequestScreen({ route: { params } }: ScreenProps<'Request'>): ReactElement {
+  const { id } = params;
+  const query = useRequest({ id }, POLLED);
+  const reopen = useReopenRequest();
+  const { buttonsFor, sheet } = useJobActions();
+  const { job, status, canReopen } = query.data ?? {};
+
+  const notFixed = canReopen && (
+    <Button
+      kind="danger"
+      icon="thumbs-down-outline"
+      label={t('maintenance.notFixed')}
+      busy={reopen.isSending}
+      onPress={async () => (await reopen.run({ id })) && showToast(t('maintenance.reopened'))}
+    />
+  );
+  return (
+    <Screen
+      title={t('maintenance.requestTitle')}
+      subtitle={t('maintenance.request', { number: `#${id}` })}
+      onRefresh={query.refetch}
+      footer={job ? <Row>{buttonsFor([job.id], status !== 'in_progress')}</Row> : notFixed}
+    >
+      <QueryView query={query}>
+        {(request) => (
+          <>
+            <Summary request={request} />
+            <People {...request} />
+            {request.photos.length > 0 && <RequestPhotos photos={request.photos} />}
+            <RequestTimeline timeline={request.timeline} />
+          </>
+        )}
+      </QueryView>
+      {sheet}
+    </Screen>
+  );
+}

@@ -1,0 +1,87 @@
+import type { FaultPlace, FaultRoom, Id, NewRequest, Page } from '@housing/domain';
+import { sql, type RawBuilder, type SqlBool } from 'kysely';
+import { refuse } from '../platform/refusal';
+import type { Reporter } from './scope';
+
+export interface Place {
+  propertyId: Id;
+  roomId: Id | null;
+}
+
+function isOpenProperty({ caller }: Reporter): RawBuilder<SqlBool> {
+  if (caller.role === 'staff') return sql`properties.status in ('live', 'suspended')`;
+  return caller.role === 'company'
+    ? sql`properties.id in (
+        select property_id from contracts where company_id = ${caller.companyId} and is_active)`
+    : sql`properties.id in (
+        select property_id from assignments where worker_id = ${caller.workerId} and ended_at is null)`;
+}
+
+function isOpenRoom({ caller }: Reporter): RawBuilder<SqlBool> {
+  if (caller.role === 'staff') return sql`true`;
+  return caller.role === 'company'
+    ? sql`rooms.id in (
+        select beds.room_id from contracts
+        join contract_beds on contract_id = contracts.id and released_at is null
+        join beds on beds.id = bed_id
+        where company_id = ${caller.companyId} and is_active)`
+    : sql`rooms.id in (
+        select room_id from assignments join beds on beds.id = bed_id
+        where worker_id = ${caller.workerId} and ended_at is null)`;
+}
+
+export async function listPlaces(context: Reporter): Promise<Page<FaultPlace>> {
+  const items = await context.db
+    .selectFrom('properties')
+    .select(['id', 'name'])
+    .where(isOpenProperty(context))
+    .orderBy('name')
+    .execute();
+  return { items, next: null };
+}
+
+export async function listRooms(context: Reporter, { id }: { id: Id }): Promise<Page<FaultRoom>> {
+  const reported = sql<FaultRoom['reported']>`(
+    select coalesce(json_agg(json_build_object('category', category, 'status', status)), '[]')
+    from maintenance_jobs where room_id = rooms.id and category <> 'other'
+  )`;
+  const items = await context.db
+    .selectFrom('rooms')
+    .select(['id', 'label', reported.as('reported')])
+    .where('propertyId', '=', id)
+    .where(isOpenRoom(context))
+    .orderBy('position')
+    .execute();
+  return { items, next: null };
+}
+
+function findRoom(context: Reporter, roomId: Id | null | undefined): Promise<Place | undefined> {
+  return context.db
+    .selectFrom('rooms')
+    .select(['propertyId', 'id as roomId'])
+    .where(isOpenRoom(context))
+    .$if(Boolean(roomId), (rooms) => rooms.where('id', '=', roomId as Id))
+    .executeTakeFirst();
+}
+
+/** Where the fault is, if the caller may report one there. */
+export async function placeOf(
+  context: Reporter,
+  { propertyId, roomId }: NewRequest,
+): Promise<Place> {
+  const isWorker = context.caller.role === 'worker';
+  if (isWorker || roomId) {
+    const room = await findRoom(context, roomId);
+    if (room && (!propertyId || room.propertyId === propertyId)) return room;
+    if (!isWorker) throw refuse('faultPlaceNotYours', { field: 'roomId' });
+    throw refuse(roomId || room ? 'faultOnlyOwnRoom' : 'faultNeedsBed');
+  }
+  if (!propertyId) throw refuse('required', { field: 'propertyId' });
+  await context.db
+    .selectFrom('properties')
+    .select('id')
+    .where('id', '=', propertyId)
+    .where(isOpenProperty(context))
+    .executeTakeFirstOrThrow(() => refuse('faultPlaceNotYours', { field: 'propertyId' }));
+  return { propertyId, roomId: null };
+}

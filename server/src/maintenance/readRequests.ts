@@ -1,0 +1,89 @@
+import {
+  idSchema,
+  type CheckedInput,
+  type Id,
+  type Page,
+  type requestCalls,
+  type RequestDetail,
+  type RequestFilter,
+  type RequestRow,
+} from '@housing/domain';
+import { sql, type RawBuilder, type SelectQueryBuilder, type SqlBool } from 'kysely';
+import { readCursor, toPage } from '../platform/database/paging';
+import type { Tables } from '../platform/database/tables';
+import { notFound } from '../platform/refusal';
+import { nameOf, personal, visibleTo, type Reader } from './scope';
+
+type RequestQuery = SelectQueryBuilder<
+  Tables & { request: Tables['maintenanceRequests'] },
+  'request',
+  RequestRow
+>;
+
+function hasStatus({ now }: Reader, status: RequestFilter['status']): RawBuilder<SqlBool> {
+  if (status === 'unresolved') return sql`request.resolved_at is null`;
+  if (status === 'overdue') return sql`(request.resolved_at is null and request.due_at <= ${now})`;
+  return status ? sql`request.status = ${status}` : sql`true`;
+}
+
+function selectRequests(context: Reader): RequestQuery {
+  return context.db
+    .selectFrom('maintenanceRequests as request')
+    .select(['id', 'propertyId', 'roomId', 'category', 'status'])
+    .select(['createdAt', 'dueAt', 'resolvedAt'])
+    .select([
+      sql<string>`(select name from properties where id = request.property_id)`.as('propertyName'),
+      sql<string | null>`(select label from rooms where id = request.room_id)`.as('roomLabel'),
+      personal(context.caller, 'request.description').as('description'),
+      hasStatus(context, 'overdue').$castTo<boolean>().as('overdue'),
+    ])
+    .where(visibleTo(context.caller));
+}
+
+export async function listRequests(
+  context: Reader,
+  input: CheckedInput<typeof requestCalls.list>,
+): Promise<Page<RequestRow>> {
+  const { propertyId, roomId, jobId, category, status, limit } = input;
+  const before = readCursor(input, idSchema);
+  let query = selectRequests(context)
+    .where(hasStatus(context, status))
+    .where((eb) => eb.and({ propertyId, roomId, jobId, category }));
+  if (before) query = query.where('id', '<', before);
+  const rows = await query
+    .orderBy('id', 'desc')
+    .limit(limit + 1)
+    .execute();
+  return toPage(rows, input, ({ id }) => id);
+}
+
+export async function showRequest(context: Reader, { id }: { id: Id }): Promise<RequestDetail> {
+  const { db, caller } = context;
+  const request = await selectRequests(context)
+    .select([
+      nameOf(caller, 'request.raisedBy').as('reporterName'),
+      nameOf(caller, 'request.staffId').as('staffName'),
+      personal(caller, 'request.resolutionNote').as('resolutionNote'),
+      sql<boolean>`status = 'resolved' and raised_by = ${caller.userId}`.as('canReopen'),
+      sql<RequestDetail['job']>`(
+        select json_build_object('id', job_id::text, 'requestCount', count(*))
+        from maintenance_requests
+        where job_id = request.job_id and ${caller.role === 'staff'}
+        group by job_id
+      )`.as('job'),
+      sql<RequestDetail['photos']>`(
+        select coalesce(json_agg(json_build_object('id', id::text) order by position), '[]')
+        from request_photos where request_id = request.id and ${caller.role !== 'owner'}
+      )`.as('photos'),
+    ])
+    .where('id', '=', id)
+    .executeTakeFirstOrThrow(notFound);
+  const timeline = await db
+    .selectFrom('requestEvents as event')
+    .select(['kind', 'at', nameOf(caller, 'event.staffId').as('staffName')])
+    .select(personal(caller, 'event.note').as('note'))
+    .where('requestId', '=', id)
+    .orderBy('id')
+    .execute();
+  return { ...request, timeline };
+}

@@ -1,0 +1,26 @@
+import { jobCalls, requestCalls } from '@housing/domain';
+import { route } from '../platform/http/route';
+import { listFigures } from './figures';
+import { listJobs } from './listJobs';
+import { listPlaces, listRooms } from './places';
+import { createRequest, reopenRequest } from './raiseRequests';
+import { listRequests, showRequest } from './readRequests';
+import { addRequestPhoto, showRequestPhoto } from './requestPhotos';
+import { assignJobs, resolveJobs, startJobs } from './workJobs';
+
+export const maintenanceRoutes = [
+  route(requestCalls.create, createRequest),
+  route(requestCalls.list, listRequests),
+  route(requestCalls.show, showRequest),
+  route(requestCalls.reopen, reopenRequest),
+  route(requestCalls.addPhoto, addRequestPhoto, { ownTransaction: true }),
+  route(requestCalls.photo, showRequestPhoto),
+  route(requestCalls.places, listPlaces),
+  route(requestCalls.rooms, listRooms),
+  route(requestCalls.figures, listFigures),
+
+  route(jobCalls.list, listJobs),
+  route(jobCalls.assign, assignJobs),
+  route(jobCalls.start, startJobs),
+  route(jobCalls.resolve, resolveJobs),
+];
