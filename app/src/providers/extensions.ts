@@ -8,5 +8,4 @@ import type { KeptState } from '@/store';
 export const keptStates: KeptState[] = [unsentRequests];
 
 /** Components that draw nothing and work for as long as someone is signed in. */
-export const backgroundTasks: ComponentType[] = [PushListener];
-export const backgroundTasks: ComponentType[] = [RequestSender];
+export const backgroundTasks: ComponentType[] = [PushListener, RequestSender];
