@@ -1,6 +1,7 @@
 import type { ComponentType } from 'react';
 import type { IconName } from '@/components';
 import { BookingQueue, useWaitingBookingCount } from '@/features/contracts/components/BookingQueue';
+import { JobQueue, useJobCount } from '@/features/maintenance/components/JobList';
 import { t } from '@/i18n';
 
 export interface Queue {
@@ -19,4 +20,5 @@ export const queues: [Queue, ...Queue[]] = [
     useCount: useWaitingBookingCount,
     List: BookingQueue,
   },
+  { label: t('maintenance.title'), icon: 'construct', useCount: useJobCount, List: JobQueue },
 ];

@@ -4,6 +4,7 @@ export const maintenance = catalogue(
   {
     title: 'Maintenance',
     report: 'Report a problem',
+    reportHint: 'Water, power, air conditioning and more',
     request: 'Request {{number, code}}',
     requestTitle: 'Maintenance request',
     property: 'Property',
@@ -55,6 +56,7 @@ export const maintenance = catalogue(
   {
     title: 'الصيانة',
     report: 'الإبلاغ عن عطل',
+    reportHint: 'مياه، كهرباء، تكييف وغيرها',
     request: 'البلاغ {{number, code}}',
     requestTitle: 'بلاغ صيانة',
     property: 'السكن',

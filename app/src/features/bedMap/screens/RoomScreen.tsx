@@ -2,6 +2,7 @@ import type { MapBed } from '@housing/domain';
 import { useState, type ReactElement } from 'react';
 import { Grid, Note, QueryView, Screen } from '@/components';
 import { t } from '@/i18n';
+import { go } from '@/navigation/go';
 import type { ScreenProps } from '@/navigation/params';
 import { useRoom } from '../api';
 import { BedSheets } from '../components/BedSheets';
@@ -16,6 +17,13 @@ export function RoomScreen({ route: { params } }: ScreenProps<'Room'>): ReactEle
     <Screen
       title={room ? t('housing.room', { room: room.label }) : t('menu.BedMap')}
       subtitle={room && `${room.propertyName} · ${t(`common.housingFor.${room.gender}`)}`}
+      actions={[
+        room && {
+          icon: 'construct-outline',
+          label: t('maintenance.report'),
+          onPress: () => go.to('NewRequest', { propertyId: room.propertyId, roomId: room.id }),
+        },
+      ]}
       onRefresh={query.refetch}
     >
       <QueryView query={query}>

@@ -12,6 +12,13 @@ const workers = (count: number): string => t('common.workers', { count });
 function toDosOf(dashboard: Dashboard): ToDo[] {
   const { workersWithoutBed, workersNotArrived } = dashboard;
   const lines: (ToDo | false)[] = [
+    dashboard.overdueRequests > 0 && {
+      icon: 'alarm',
+      tone: 'bad',
+      title: t('dashboard.overdue', { count: dashboard.overdueRequests }),
+      hint: t('dashboard.overdueHint'),
+      onPress: () => go.to('Maintenance', { status: 'overdue' }),
+    },
     workersWithoutBed > 0 && {
       icon: 'person-add',
       tone: 'caution',

@@ -9,6 +9,13 @@ export function HomeActions({ stay }: { stay: NonNullable<WorkerHome['stay']> })
   return (
     <Column gap="sm">
       <Shortcut
+        icon="construct"
+        tone="caution"
+        title={t('maintenance.report')}
+        hint={t('maintenance.reportHint')}
+        onPress={() => go.to('NewRequest')}
+      />
+      <Shortcut
         icon="ribbon"
         tone="good"
         title={t('documents.certificate')}

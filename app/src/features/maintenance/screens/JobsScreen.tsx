@@ -1,48 +1,15 @@
-import { isolateName, jobFilterSchema, type Job, type JobFilter } from '@housing/domain';
-import { useState, type ReactElement, type ReactNode } from 'react';
-import { FilterChips, ListCard, PagedList, Row, Screen, SelectionBar, Text } from '@/components';
-import { useSelection, type Selection } from '@/hooks';
+import { jobFilterSchema, type JobFilter } from '@housing/domain';
+import { useState, type ReactElement } from 'react';
+import { FilterChips, Screen, SelectionBar } from '@/components';
+import { useSelection } from '@/hooks';
 import { t } from '@/i18n';
 import { go } from '@/navigation/go';
 import type { ScreenProps } from '@/navigation/params';
 import { POLLED, useJobs } from '../api';
-import { Countdown } from '../components/Countdown';
 import { everything, FaultFilterSheet } from '../components/FaultFilterSheet';
-import { categoryLooks, placeName, reportAction, statusPill } from '../components/faultLooks';
+import { reportAction } from '../components/faultLooks';
 import { useJobActions } from '../components/JobActions';
-import { useUnsentCards } from '../components/UnsentCard';
-
-interface JobCardProps {
-  job: Job;
-  selection: Selection;
-  children: ReactNode;
-}
-
-function JobCard({ job, selection, children }: JobCardProps): ReactElement {
-  const { id, category, requestCount, staffName } = job;
-  return (
-    <ListCard
-      {...categoryLooks[category]}
-      title={t(`maintenance.category.${category}`)}
-      subtitle={placeName(job)}
-      pill={statusPill(job.status)}
-      facts={[
-        requestCount > 1 && { icon: 'layers', text: t('jobs.reports', { count: requestCount }) },
-        staffName !== null && { icon: 'person-outline', text: staffName },
-      ]}
-      badge={<Countdown dueAt={job.dueAt} />}
-      needsAction={job.overdue}
-      checked={selection.has(id)}
-      onToggle={() => selection.toggle(id)}
-      onPress={() => go.to('Request', { id: job.requestId })}
-    >
-      <Text variant="detail" lines={2}>
-        {isolateName(job.description)}
-      </Text>
-      <Row>{children}</Row>
-    </ListCard>
-  );
-}
+import { JobList } from '../components/JobList';
 
 export function JobsScreen({ route: { params } }: ScreenProps<'Jobs'>): ReactElement {
   const [filter, setFilter] = useState<JobFilter>({ ...params });
@@ -50,7 +17,6 @@ export function JobsScreen({ route: { params } }: ScreenProps<'Jobs'>): ReactEle
   const jobs = useJobs(filter, POLLED);
   const selection = useSelection();
   const { buttonsFor, sheet } = useJobActions(selection.clear);
-  const unsent = useUnsentCards();
 
   function changeFilter(next: JobFilter): void {
     selection.clear();
@@ -96,16 +62,7 @@ export function JobsScreen({ route: { params } }: ScreenProps<'Jobs'>): ReactEle
         )
       }
     >
-      <PagedList
-        query={jobs}
-        header={unsent}
-        empty={{ icon: 'checkmark-done', title: t('jobs.emptyTitle'), hint: t('jobs.emptyHint') }}
-        renderItem={(job) => (
-          <JobCard job={job} selection={selection}>
-            {!isSelecting && buttonsFor([job.id], job.status !== 'in_progress')}
-          </JobCard>
-        )}
-      />
+      <JobList jobs={jobs} selection={selection} />
       {sheet}
       {isFiltering && (
         <FaultFilterSheet

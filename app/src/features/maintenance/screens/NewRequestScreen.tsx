@@ -50,12 +50,17 @@ export function NewRequestScreen({ route: { params } }: ScreenProps<'NewRequest'
     schema: newRequestSchema,
     // A blank room must still be chosen, while null is the shared area.
     defaults: { description: '', ...(!isWorker && { roomId: '', ...params }) },
-    send: (_, input) => queue(isWorker ? input : { propertyId: onlyPlace?.id, ...input }, photos),
+    send: (_, input) => queue({ ...input, ...placeChosen() }, photos),
     onSaved: () => go.replace(isWorker ? 'Requests' : role === 'staff' ? 'Jobs' : 'Maintenance'),
   });
   const propertyId = form.watch('propertyId') ?? onlyPlace?.id;
   const rooms = useFaultRooms(propertyId ? { id: propertyId } : null).data?.items ?? [];
   const room = isWorker ? rooms[0] : rooms.find(({ id }) => id === form.watch('roomId'));
+
+  /** Fixed now, so that a request that waits through a move is not filed under another room. */
+  function placeChosen(): Pick<NewRequest, 'propertyId' | 'roomId'> {
+    return isWorker ? { roomId: room?.id } : { propertyId };
+  }
 
   const category = useField<FaultCategory, NewRequest>(form, 'category', (chosen) => {
     const typed = form.getValues('description');
