@@ -8,6 +8,8 @@ interface ConfirmSheetProps<Reply> {
   title: string;
   message: string;
   confirmLabel: string;
+  /** In place of "Cancel", where that could be read as a yes. */
+  declineLabel?: string;
   danger?: boolean;
   /** Usually a mutation's `send`. A failure stays in the sheet; success closes it. */
   onConfirm: () => Promise<Outcome<Reply>>;
@@ -39,6 +41,9 @@ function Question<Reply>(props: ConfirmSheetProps<Reply>): ReactElement {
       title={title}
       onClose={onClose}
       error={error}
+      secondAction={
+        props.declineLabel ? { label: props.declineLabel, onPress: onClose } : undefined
+      }
       action={{
         label: confirmLabel,
         kind: danger ? 'danger' : 'primary',

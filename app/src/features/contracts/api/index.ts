@@ -1,7 +1,6 @@
-import { contractCalls, unitCalls } from '@housing/domain';
+import { contractCalls } from '@housing/domain';
 import { defineMutation, definePagedQuery, defineQuery } from '@/store';
 
-export const useUnit = defineQuery(unitCalls.show);
 export const useQuote = defineQuery(contractCalls.quote);
 export const useContracts = definePagedQuery(contractCalls.list);
 export const useContract = defineQuery(contractCalls.show);

@@ -23,7 +23,7 @@ import {
   Skeleton,
   TextField,
 } from '@/components';
-import { PriceLines } from './PriceLines';
+import { PriceLines } from '@/features/properties/components/PriceLines';
 import { useCallForm, useToday } from '@/hooks';
 import { format, t } from '@/i18n';
 import { go } from '@/navigation/go';
@@ -32,17 +32,12 @@ import { useBook, useQuote } from '../api';
 import { bedsText, placeText } from './contractTexts';
 import { TermsField } from './TermsField';
 
-interface BookingFormProps {
-  unit: Unit;
-  bedCount?: number;
-}
-
-export function BookingForm({ unit, bedCount: wanted }: BookingFormProps): ReactElement {
+export function BookingForm({ unit }: { unit: Unit }): ReactElement {
   const today = useToday();
   const book = useBook();
   const form = useCallForm({
     schema: bookingFormSchema,
-    defaults: { propertyId: unit.id, bedCount: String(wanted ?? ''), startDate: today, terms: 1 },
+    defaults: { propertyId: unit.id, bedCount: '', startDate: today, terms: 1 },
     send: (values): ReturnType<typeof book.send> =>
       book.send({ ...values, shownTotalHalalas: total }),
     onSaved: ({ id }) => {
@@ -102,7 +97,11 @@ export function BookingForm({ unit, bedCount: wanted }: BookingFormProps): React
       {startDate ? (
         <Section title={t('contracts.price')}>
           <QueryView query={quote} loading={<Skeleton cards={1} />}>
-            {(price) => <PriceLines price={price} />}
+            {(price) => (
+              <Card rows>
+                <PriceLines price={price} />
+              </Card>
+            )}
           </QueryView>
         </Section>
       ) : null}

@@ -34,6 +34,7 @@ export function CancelSheet({ contract, onClose }: ContractSheetProps): ReactEle
       title={t('contracts.cancelTitle')}
       message={t('contracts.cancelMessage', { day })}
       confirmLabel={t('contracts.endOn', { date: format.day(day, 'd MMM') })}
+      declineLabel={t('contracts.keepIt')}
       onConfirm={() => send({ id: contract.id })}
       onDone={({ lastDay }) => showToast(t('contracts.endsOn', { day: lastDay }))}
       onClose={onClose}
@@ -78,6 +79,7 @@ export function WithdrawSheet({ contract, onClose }: ContractSheetProps): ReactE
       title={t('contracts.withdrawTitle')}
       message={t('contracts.withdrawMessage')}
       confirmLabel={t('contracts.action.withdraw')}
+      declineLabel={t('contracts.keepIt')}
       onConfirm={() => send({ id: contract.id })}
       onDone={() => showToast(t('contracts.withdrawn'))}
       onClose={onClose}

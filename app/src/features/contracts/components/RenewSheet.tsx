@@ -1,7 +1,7 @@
 import { endDateOf, renewalFormSchema } from '@housing/domain';
 import type { ReactElement } from 'react';
-import { Sheet } from '@/components';
-import { PriceLines } from './PriceLines';
+import { Card, Sheet } from '@/components';
+import { PriceLines } from '@/features/properties/components/PriceLines';
 import { useCallForm } from '@/hooks';
 import { format, t } from '@/i18n';
 import { showToast } from '@/services/toast';
@@ -43,7 +43,9 @@ export function RenewSheet({ contract, onClose }: ContractSheetProps): ReactElem
             when={{ label: t('contracts.takesEffect'), value: format.day(renewal.startDate) }}
             money={{ label: t('contracts.monthlyTotal'), halalas: renewal.monthlyTotalHalalas }}
           />
-          <PriceLines price={renewal} />
+          <Card rows>
+            <PriceLines price={renewal} />
+          </Card>
         </>
       )}
     </Sheet>

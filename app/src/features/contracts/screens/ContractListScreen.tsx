@@ -2,6 +2,7 @@ import { useState, type ReactElement } from 'react';
 import { FilterChips, PagedList, Screen, type EmptyStateProps } from '@/components';
 import { useUser } from '@/hooks';
 import { t } from '@/i18n';
+import { go } from '@/navigation/go';
 import { useContracts } from '../api';
 import { ContractCard } from '../components/ContractCard';
 
@@ -11,6 +12,8 @@ type Group = (typeof GROUPS)[number];
 /** A list this short is taken in at a glance, so it gets no filters. */
 const FEW = 3;
 
+const browse = { label: t('contracts.findBeds'), onPress: () => go.to('Browse') };
+
 function emptyState(isStaff: boolean, group: Group | undefined): EmptyStateProps {
   if (group) return { icon: 'search', title: t('common.noMatches') };
   return isStaff
@@ -19,6 +22,7 @@ function emptyState(isStaff: boolean, group: Group | undefined): EmptyStateProps
         icon: 'calendar',
         title: t('contracts.noBookings'),
         hint: t('contracts.noBookingsHint'),
+        action: browse,
       };
 }
 
@@ -45,6 +49,7 @@ export function ContractListScreen(): ReactElement {
           <FilterChips options={options} value={group} onChange={setGroup} />
         )
       }
+      add={!isStaff && total > 0 ? browse : undefined}
     >
       <PagedList
         query={list}

@@ -1,7 +1,7 @@
 import { isolateName, type ContractDetail } from '@housing/domain';
 import type { ReactElement } from 'react';
 import { Card, Column, Icon, QueryView, Row, Screen, Section, Text } from '@/components';
-import { PriceLines } from '../components/PriceLines';
+import { PriceLines } from '@/features/properties/components/PriceLines';
 import { format, t } from '@/i18n';
 import type { ScreenProps } from '@/navigation/params';
 import { useContract } from '../api';
@@ -17,7 +17,9 @@ function Periods({ periods }: Pick<ContractDetail, 'periods'>): ReactElement {
           <Text variant="label" ink="second">
             {periodText(period.startDate, period.endDate)}
           </Text>
-          <PriceLines price={period} bedCount={period.bedCount} />
+          <Card rows>
+            <PriceLines price={period} bedCount={period.bedCount} />
+          </Card>
         </Column>
       ))}
     </Section>

@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { QueryView, Screen } from '@/components';
+import { useNoticesAction } from '@/features/notices/useNoticesAction';
 import { useUser } from '@/hooks';
 import { t } from '@/i18n';
 import { useDashboard } from '../api';
@@ -17,6 +18,7 @@ export function CompanyHomeScreen(): ReactElement {
       title={t('menu.Dashboard')}
       subtitle={companyName ?? undefined}
       greeting={name}
+      actions={[useNoticesAction()]}
       onRefresh={query.refetch}
     >
       <QueryView query={query}>

@@ -7,7 +7,6 @@ declare module '@/navigation/params' {
   interface ScreenParams {
     Browse: undefined;
     Unit: { id: Id };
-    BookBeds: { id: Id };
   }
 }
 
