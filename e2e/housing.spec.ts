@@ -1,6 +1,8 @@
 import { assignmentCalls, type WorkerRow, workerCalls } from '@housing/domain';
 import { expect, test } from './support';
 
+test.use({ standInSettings: { now: '2027-07-15T06:00:00.000Z' } });
+
 test('finding one worker among 650 and moving them takes at most 6 taps', async ({
   app,
   t,

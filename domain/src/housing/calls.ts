@@ -83,7 +83,7 @@ export const assignmentCalls = {
   vacancies: call({
     method: 'GET',
     path: '/assignments/vacancies',
-    summary: 'How many beds the company could still fill in each of its properties',
+    summary: 'The properties where the company has beds left to fill, and how many',
     roles: ['company'],
     reply: pageOf(
       z.object({ id: idSchema, name: z.string(), gender: genderSchema, freeBeds: z.int() }),

@@ -70,7 +70,8 @@ export async function listVacancies(
   const items = await manager.db
     .selectFrom(bookedBeds(manager, manager.caller.companyId).as('beds'))
     .select(['propertyId as id', 'propertyName as name', 'gender'])
-    .select(countWhere(isFillable).as('freeBeds'))
+    .select(countWhere().as('freeBeds'))
+    .where(isFillable)
     .groupBy(['propertyId', 'propertyName', 'gender'])
     .orderBy('propertyId')
     .execute();

@@ -15,6 +15,7 @@ export const housing = catalogue(
     noFreeBeds: 'No free beds',
     bookFirst:
       'Book beds for men or women as needed. They can be filled once the booking is approved.',
+    bookBeds: 'Book more beds',
     assign: 'Assign a bed',
     moveOrSwap: 'Move or swap',
     searchBeds: 'Room, property or name',
@@ -68,6 +69,7 @@ export const housing = catalogue(
     allHousedHint: 'أضف عمالًا أو استوردهم، ثم وزّع عليهم الأسرّة من هنا.',
     noFreeBeds: 'لا توجد أسرّة شاغرة',
     bookFirst: 'احجز أسرّة للرجال أو النساء حسب حاجتك، ويمكنك توزيعها بعد الموافقة على الحجز.',
+    bookBeds: 'حجز أسرّة إضافية',
     assign: 'تسكين في سرير',
     moveOrSwap: 'نقل أو تبديل',
     searchBeds: 'الغرفة أو السكن أو الاسم',

@@ -27,8 +27,10 @@ export function GiveBackOffer(props: BulkResultProps & { bedIds: Id[] }): ReactE
     <SkippedSheet
       {...sheet}
       error={giveBack.failure?.message}
-      secondAction={{ label: t('housing.keepBeds'), onPress: sheet.onClose }}
-      action={{
+      // Keeping takes the place of the button just pressed, so a double tap gives nothing back.
+      action={{ label: t('housing.keepBeds'), onPress: sheet.onClose }}
+      secondAction={{
+        kind: 'outline',
         label: t('housing.giveBack'),
         busy: giveBack.isSending,
         disabled: !effect.data,

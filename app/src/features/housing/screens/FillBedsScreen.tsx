@@ -21,6 +21,8 @@ import { BulkResult } from '../components/BulkResult';
 import { PlannedRoomCard } from '../components/PlannedRoomCard';
 import { useDryRun } from '../hooks/useDryRun';
 
+const bookBeds = { label: t('housing.bookBeds'), onPress: () => go.to('Browse') };
+
 function PlanSummary({ plan: { done, skipped, rooms = [] } }: { plan: Fill }): ReactElement {
   const lacksBeds = skipped.some(({ reason }) => reason === 'noBed');
   if (done.length === 0 && !lacksBeds) {
@@ -52,6 +54,7 @@ function PlanSummary({ plan: { done, skipped, rooms = [] } }: { plan: Fill }): R
           </Text>
         </Card>
       )}
+      {lacksBeds && <Button kind="tonal" {...bookBeds} />}
       <SkippedGroups skipped={skipped} />
     </>
   );
