@@ -1,13 +1,7 @@
-import { existsSync } from 'node:fs';
-import path from 'node:path';
 import { languageSchema } from '@housing/domain';
 import { defineConfig } from '@playwright/test';
 import type { Options } from './support';
-
-const onPath = (process.env.PATH ?? '')
-  .split(path.delimiter)
-  .flatMap((folder) => ['chromium', 'chromium-browser'].map((name) => path.join(folder, name)))
-  .find(existsSync);
+import { launchOptions } from './support/browser';
 
 export default defineConfig<Options>({
   testMatch: '**/*.spec.ts',
@@ -22,15 +16,6 @@ export default defineConfig<Options>({
     viewport: { width: 390, height: 844 },
     actionTimeout: 20_000,
     screenshot: 'only-on-failure',
-    launchOptions: {
-      executablePath: process.env.CHROMIUM ?? onPath,
-      args: [
-        '--disable-gpu',
-        '--disable-quic',
-        '--disable-background-networking',
-        '--disable-component-update',
-        '--disable-sync',
-      ],
-    },
+    launchOptions,
   },
 });
