@@ -1,6 +1,7 @@
 import { accountScreens, newcomerScreens, signInScreens } from '@/features/accounts/screens';
 import { bedMapScreens } from '@/features/bedMap/screens';
 import { dashboardScreens } from '@/features/dashboard/screens';
+import { deletionScreens } from '@/features/deletion/screens';
 import { consoleScreens } from '@/features/console/screens';
 import { contractScreens } from '@/features/contracts/screens';
 import { housingScreens } from '@/features/housing/screens';
@@ -24,6 +25,7 @@ export const onboardingScreens: ScreenTable = newcomerScreens;
 export const signedInScreens: ScreenTable = {
   ...accountScreens,
   ...dashboardScreens,
+  ...deletionScreens,
   ...bedMapScreens,
   ...contractScreens,
   ...consoleScreens,

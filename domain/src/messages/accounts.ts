@@ -12,6 +12,8 @@ export const accountMessages = catalogue(
     addressTaken: 'This address already belongs to another kind of account.',
     alreadyColleague: 'This person is already one of your managers.',
     cannotRemoveSelf: 'Ask a colleague to remove you.',
+    deletionRequested: 'An account deletion is due by {{dueOn, day}}.',
+    successorNeeded: 'A company’s only manager has closed their account. Name a successor.',
     lastLead: 'Make someone else a lead first: there must always be one.',
     colleagueInvited:
       'You are invited to manage housing for {{company}}. Sign in to Worker Housing with this address to accept.',
@@ -26,6 +28,8 @@ export const accountMessages = catalogue(
     addressTaken: 'وسيلة التواصل هذه مرتبطة بحساب من نوع آخر.',
     alreadyColleague: 'هذا الشخص من مديري شركتك بالفعل.',
     cannotRemoveSelf: 'اطلب من أحد زملائك إزالتك.',
+    deletionRequested: 'طلب حذف حساب يجب إتمامه في موعد أقصاه {{dueOn, day}}.',
+    successorNeeded: 'أغلق المدير الوحيد لإحدى الشركات حسابه. يُرجى تعيين من يخلفه.',
     lastLead: 'عيّن مشرفًا آخر أولًا، إذ يجب أن يبقى مشرف واحد على الأقل.',
     colleagueInvited:
       'أنت مدعو لإدارة السكن لدى {{company}}. سجّل الدخول إلى سكن العمال بوسيلة التواصل هذه لقبول الدعوة.',

@@ -4,7 +4,7 @@ import type { Context, Work } from '../platform/context';
 import { once } from '../platform/idempotency';
 import { notFound, refuse } from '../platform/refusal';
 import { closeSessionsOf } from './sessions';
-import { addressField, changeUser, claimAddress } from './users';
+import { changeUser, enrol } from './users';
 
 export async function listStaff({ db }: Work): Promise<Page<StaffMember>> {
   const items = await db
@@ -25,16 +25,11 @@ async function showStaffMember(work: Work, id: Id): Promise<StaffMember> {
 }
 
 /** The only way to a staff account: a lead's call, or the operator's `add-staff` command. */
-export async function enrolStaff(
+export function enrolStaff(
   work: Work,
   { name, isLead, ...address }: Address & { name: string; isLead: boolean },
 ): Promise<Id> {
-  const user = await claimAddress(work, address, 'ar');
-  if (user.role !== 'newcomer' || !user.isActive) {
-    throw refuse('addressTaken', { field: addressField(address) });
-  }
-  await changeUser(work, user.id, { role: 'staff', name, isLead });
-  return user.id;
+  return enrol(work, address, { role: 'staff', name, isLead });
 }
 
 export async function addStaff(

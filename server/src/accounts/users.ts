@@ -2,6 +2,7 @@ import type { Address, Id, Language, User } from '@housing/domain';
 import type { Selectable, Updateable } from 'kysely';
 import type { Work } from '../platform/context';
 import type { Tables } from '../platform/database/tables';
+import { refuse } from '../platform/refusal';
 
 type UserRow = Selectable<Tables['users']>;
 
@@ -48,4 +49,18 @@ export function claimAddress(
     .onConflict((conflict) => conflict.column(column).doUpdateSet(contact))
     .returningAll()
     .executeTakeFirstOrThrow();
+}
+
+/** Gives a role to whoever has this address, unless they already have one. */
+export async function enrol(
+  work: Work,
+  address: Address,
+  account: Updateable<Tables['users']>,
+): Promise<Id> {
+  const user = await claimAddress(work, address, 'ar');
+  if (user.role !== 'newcomer' || !user.isActive) {
+    throw refuse('addressTaken', { field: addressField(address) });
+  }
+  await changeUser(work, user.id, account);
+  return user.id;
 }

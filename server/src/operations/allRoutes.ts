@@ -10,6 +10,7 @@ import type { Route } from '../platform/http/route';
 import { propertyRoutes } from '../properties/routes';
 import { workerRoutes } from '../workers/routes';
 import { dashboardRoutes } from './dashboard/routes';
+import { deletionRoutes } from './deletion/routes';
 import { withdrawalRoute } from './endContracts';
 
 export const allRoutes: Route[] = [
@@ -24,5 +25,6 @@ export const allRoutes: Route[] = [
   bedMapRoutes,
   occupancyRoutes,
   dashboardRoutes,
+  deletionRoutes,
   documentRoutes,
 ].flat();

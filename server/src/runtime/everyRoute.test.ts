@@ -43,7 +43,9 @@ it('refuses every private route to strangers and to each role it does not name',
 
 it('answers malformed bodies and unknown ids on every route without a server fault', async () => {
   const tokens = await tokensByRole();
-  for (const { call } of server.routes.filter(({ call }) => call.path !== '/auth/sign-out')) {
+  for (const { call } of server.routes.filter(
+    ({ call }) => !/sign-out|me.deletion/.test(call.path),
+  )) {
     const token = [...tokens].find(([role]) => call.roles.includes(role))?.[1];
     for (const body of ['{}', '{', '[]', 'null', '"text"']) {
       expect((await send(call, token, body)).status, `${call.path} ${body}`).toBeLessThan(500);

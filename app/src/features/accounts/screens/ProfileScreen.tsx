@@ -2,6 +2,7 @@ import { languageSchema } from '@housing/domain';
 import Constants from 'expo-constants';
 import type { ReactElement } from 'react';
 import { Card, Chips, Column, Initial, Screen, Section, StatusPill, Text } from '@/components';
+import { DeleteAccountButton } from '@/features/deletion/components/DeleteAccountButton';
 import { useUser } from '@/hooks';
 import { language, t } from '@/i18n';
 import { addressText } from '../components/AddressField';
@@ -54,6 +55,7 @@ export function ProfileScreen(): ReactElement {
       </Section>
       <NoticePreferences />
       <SignOutButton />
+      <DeleteAccountButton />
       <Text variant="caption" align="center">
         {t('accounts.version', { version: Constants.expoConfig?.version ?? '' })}
       </Text>
