@@ -24,7 +24,7 @@ const TEMPLATE = `
   text(lang: "ar", dir: rtl, words.ar))
 #let section(lines) = block(below: 7mm, table(
   columns: (1fr, 2fr, 1fr), align: (left + horizon, center + horizon, right + horizon),
-  inset: (x: 2mm, y: 3.2mm), stroke: (bottom: 0.3pt + silver),
+  inset: (x: 2mm, y: 3.2mm), stroke: 0.3pt + silver,
   fill: (x, y) => if x == 1 { wash },
   ..lines.map(it => (text(fill: grey, it.label.en), strong(it.value), arabic(text(fill: grey, it.label.ar)))).flatten(),
 ))
