@@ -19,10 +19,11 @@ const compiler = NodeCompiler.create({ fontArgs: [{ fontBlobs }] });
 
 function typeset(template: string, data: string): Uint8Array {
   try {
-    return compiler.pdf({ mainFileContent: template, inputs: { data } });
+    // Structure tags multiply a long file's size and the memory that it takes.
+    return compiler.pdf({ mainFileContent: template, inputs: { data } }, { pdfTags: false });
   } finally {
     // Typst otherwise keeps the layout of every page it has set.
-    compiler.evictCache(1);
+    compiler.evictCache(0);
   }
 }
 
