@@ -29,8 +29,6 @@ export const invites = catalogue(
     lastDay: 'Until',
     noBed: 'You have no bed yet',
     noBedHint: 'It appears here as soon as your company assigns one.',
-    report: 'Report a problem',
-    reportHint: 'Something broken in your room?',
   },
   {
     haveCode: 'لديّ رمز دعوة',
@@ -60,7 +58,5 @@ export const invites = catalogue(
     lastDay: 'إلى',
     noBed: 'ليس لديك سرير بعد',
     noBedHint: 'يظهر هنا فور تسكينك من شركتك.',
-    report: 'الإبلاغ عن مشكلة',
-    reportHint: 'هل في غرفتك عطل؟',
   },
 );

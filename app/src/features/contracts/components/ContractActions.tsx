@@ -1,6 +1,7 @@
 import type { ContractAction, ContractDetail } from '@housing/domain';
 import { useState, type ComponentType, type ReactElement } from 'react';
 import { ActionRow, Card, Rows, type IconName } from '@/components';
+import { ContractPdfRow } from '@/features/documents/components/ContractPdfRow';
 import { t } from '@/i18n';
 import type { Tone } from '@/theme';
 import { ApproveSheet, RejectSheet } from './AnswerSheets';
@@ -42,11 +43,12 @@ export function ContractActions({ contract }: { contract: ContractDetail }): Rea
     ));
   return (
     <>
-      {rows.length > 0 && (
-        <Card rows>
-          <Rows>{rows}</Rows>
-        </Card>
-      )}
+      <Card rows>
+        <Rows>
+          <ContractPdfRow id={contract.id} />
+          {rows}
+        </Rows>
+      </Card>
       {ChosenSheet && <ChosenSheet contract={contract} onClose={() => setChosen(undefined)} />}
     </>
   );
