@@ -1,6 +1,6 @@
 import type { FaultPlace, FaultRoom, Id, NewRequest, Page } from '@housing/domain';
 import { sql, type RawBuilder, type SqlBool } from 'kysely';
-import { refuse } from '../platform/refusal';
+import { notFound, refuse } from '../platform/refusal';
 import type { Reporter } from './scope';
 
 export interface Place {
@@ -52,6 +52,7 @@ export async function listRooms(context: Reporter, { id }: { id: Id }): Promise<
     .where(isOpenRoom(context))
     .orderBy('position')
     .execute();
+  if (items.length === 0) throw notFound();
   return { items, next: null };
 }
 
