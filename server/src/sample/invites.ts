@@ -30,6 +30,8 @@ export async function addSampleWorkerAccount(scene: Scene): Promise<Caller<'work
     .select('workers.id')
     .where('workers.companyId', '=', scene.large.companyId)
     .where('archivedAt', 'is', null)
+    // A name that any browser has a font for.
+    .where('name', '~', '^[A-Z]')
     .orderBy(
       (eb) => eb('presence', '=', 'in'),
       (order) => order.desc().nullsLast(),
