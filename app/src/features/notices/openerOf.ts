@@ -5,6 +5,6 @@ import { go } from '@/navigation/go';
 export function openerOf({ type, id }: NoticeTarget): (() => void) | undefined {
   if (type === 'request') return () => go.to('Request', { id });
   if (type === 'contract') return () => go.to('Contract', { id });
-  if (type === 'request') return () => go.to('Request', { id });
+  if (type === 'deletion') return () => go.to('Deletions');
   return undefined;
 }
