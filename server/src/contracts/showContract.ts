@@ -23,24 +23,14 @@ interface Departure {
 }
 
 function readDepartures({ db, today }: Work, contractId: Id): Promise<Departure[]> {
-  return (
-    db
-      .selectFrom('contractBeds')
-      .select([
-        'leavesOn',
-        sql<boolean>`leaves_on < ${today}`.as('hasLeft'),
-        countWhere().as('beds'),
-      ])
-      .where('contractId', '=', contractId)
-      .where('leavesOn', 'is not', null)
-      // A bed that was replaced before its last day handed that day on to its replacement.
-      .where(
-        sql<boolean>`(released_at is null or released_at >= leaves_on + 1 + timetz '00:00+03')`,
-      )
-      .groupBy('leavesOn')
-      .$narrowType<{ leavesOn: Day }>()
-      .execute()
-  );
+  return db
+    .selectFrom('contractBeds')
+    .select(['leavesOn', sql<boolean>`leaves_on < ${today}`.as('hasLeft'), countWhere().as('beds')])
+    .where('contractId', '=', contractId)
+    .where('leavesOn', 'is not', null)
+    .groupBy('leavesOn')
+    .$narrowType<{ leavesOn: Day }>()
+    .execute();
 }
 
 function bedsOn(day: Day, { bedCount }: Contract, departures: Departure[]): number {
