@@ -5,10 +5,12 @@ import { closeResolvedRequests, tellLeadsOfOverdueJobs } from '../maintenance/de
 import { forgetExpiredRecords } from '../platform/expiry';
 import type { TimedRule } from '../platform/sweep';
 import { endContractsAndReturnBeds } from './endContracts';
+import { watchLicences } from './watchLicences';
 
 /** Everything that happens because time has passed, in the order in which the sweep applies it. */
 export const timedRules: TimedRule[] = [
   lapseHolds,
+  watchLicences,
   endContractsAndReturnBeds,
   warnOfEnds,
   tellLeadsOfOverdueJobs,

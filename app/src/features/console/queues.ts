@@ -2,6 +2,7 @@ import type { ComponentType } from 'react';
 import type { IconName } from '@/components';
 import { BookingQueue, useWaitingBookingCount } from '@/features/contracts/components/BookingQueue';
 import { JobQueue, useJobCount } from '@/features/maintenance/components/JobList';
+import { ReviewQueue, useWaitingReviewCount } from '@/features/properties/components/ReviewQueue';
 import { t } from '@/i18n';
 
 export interface Queue {
@@ -21,4 +22,10 @@ export const queues: [Queue, ...Queue[]] = [
     List: BookingQueue,
   },
   { label: t('maintenance.title'), icon: 'construct', useCount: useJobCount, List: JobQueue },
+  {
+    label: t('properties.all'),
+    icon: 'business',
+    useCount: useWaitingReviewCount,
+    List: ReviewQueue,
+  },
 ];

@@ -6,5 +6,6 @@ export function openerOf({ type, id }: NoticeTarget): (() => void) | undefined {
   if (type === 'request') return () => go.to('Request', { id });
   if (type === 'contract') return () => go.to('Contract', { id });
   if (type === 'deletion') return () => go.to('Deletions');
+  if (type === 'property') return () => go.to('Property', { id });
   return undefined;
 }

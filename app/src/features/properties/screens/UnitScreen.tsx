@@ -29,7 +29,7 @@ export function UnitScreen({ route: { params } }: ScreenProps<'Unit'>): ReactEle
         isCompany &&
         query.data && (
           <Button
-            label={t('properties.book')}
+            label={t('contracts.bookBeds')}
             blockedBecause={whyNotBookable(query.data)}
             onPress={() => go.to('BookBeds', { id })}
           />
