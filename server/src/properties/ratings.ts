@@ -21,36 +21,41 @@ function thisMonth({ today }: Work): string {
   return today.slice(0, 7);
 }
 
-function homeOf({ db, caller, today }: Context<'worker'>): Promise<{ id: Id; name: string }> {
+function homeOf({ db, today }: Work, workerId: Id): Promise<{ id: Id; name: string }> {
   return db
     .selectFrom('assignments')
     .innerJoin('contracts', 'contracts.id', 'assignments.contractId')
     .innerJoin('properties', 'properties.id', 'assignments.propertyId')
     .select(['properties.id', 'properties.name'])
-    .where('assignments.workerId', '=', caller.workerId)
+    .where('assignments.workerId', '=', workerId)
     .where('assignments.endedAt', 'is', null)
     .where('contracts.startDate', '<=', today)
     .executeTakeFirstOrThrow(() => refuse('ratingNeedsStay'));
 }
 
-export function rateUnit(
-  context: Context<'worker'>,
-  rating: CheckedInput<typeof ratingCalls.rate>,
-): Promise<Rating> {
-  const add = async (worker: Context<'worker'>): Promise<{ id: Id; month: string }> => {
-    const { id: propertyId } = await homeOf(worker);
-    return worker.db
-      .insertInto('ratings')
-      .values({ ...rating, propertyId, workerId: worker.caller.workerId, month: thisMonth(worker) })
-      .onConflict((conflict) => conflict.doNothing())
-      .returning(['id', 'month'])
-      .executeTakeFirstOrThrow(() => refuse('ratingAlreadyGiven'));
-  };
-  return once(context, add).then((added) => ({ ...rating, ...added }));
+type NewRating = CheckedInput<typeof ratingCalls.rate>;
+
+export async function addRating(
+  work: Work,
+  workerId: Id,
+  rating: NewRating,
+): Promise<{ id: Id; month: string }> {
+  const { id: propertyId } = await homeOf(work, workerId);
+  return work.db
+    .insertInto('ratings')
+    .values({ ...rating, propertyId, workerId, month: thisMonth(work) })
+    .onConflict((conflict) => conflict.doNothing())
+    .returning(['id', 'month'])
+    .executeTakeFirstOrThrow(() => refuse('ratingAlreadyGiven'));
+}
+
+export async function rateUnit(context: Context<'worker'>, rating: NewRating): Promise<Rating> {
+  const added = await once(context, (worker) => addRating(worker, worker.caller.workerId, rating));
+  return { ...rating, ...added };
 }
 
 export async function showOwnRating(worker: Context<'worker'>): Promise<OwnRating> {
-  const home = await homeOf(worker);
+  const home = await homeOf(worker, worker.caller.workerId);
   const given = await worker.db
     .selectFrom('ratings')
     .select(RATING_COLUMNS)

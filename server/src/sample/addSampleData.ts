@@ -7,6 +7,7 @@ import { addSampleWorkerAccount } from './invites';
 import { addSampleCheckIns } from './occupancy';
 import { addSampleRequests } from './maintenance';
 import { addSampleProperties } from './properties';
+import { addSampleRatings } from './ratings';
 import { timeTravel, type Scene } from './scene';
 import { addSampleWorkers } from './workers';
 
@@ -21,6 +22,7 @@ export function addSampleData(outer: Work): Promise<void> {
     await addSampleCheckIns(scene, workers);
     await addSampleCertificates(scene, workers);
     await addSampleRequests(scene, await addSampleWorkerAccount(scene));
+    await addSampleRatings(scene);
     await work.db.deleteFrom('outbox').execute();
   });
 }

@@ -22,6 +22,13 @@ export function HomeActions({ stay }: { stay: NonNullable<WorkerHome['stay']> })
         hint={certificate ? isolateCode(certificate.number) : t('documents.notIssued')}
         onPress={() => go.to('MyCertificate')}
       />
+      <Shortcut
+        icon="star"
+        tone="violet"
+        title={t('properties.rate')}
+        hint={t('properties.rateHint')}
+        onPress={() => go.to('RateUnit')}
+      />
     </Column>
   );
 }

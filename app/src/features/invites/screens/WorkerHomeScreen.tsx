@@ -1,6 +1,5 @@
 import { isolateCode, type WorkerHome } from '@housing/domain';
 import type { ReactElement } from 'react';
-import { Linking, Platform } from 'react-native';
 import {
   Button,
   Card,
@@ -19,20 +18,11 @@ import {
 } from '@/components';
 import { useUser } from '@/hooks';
 import { format, t } from '@/i18n';
-import { showToast } from '@/services/toast';
+import { openMap } from '@/services/openMap';
 import { useWorkerHome } from '../api';
 import { HomeActions } from '../components/HomeActions';
 
 type Stay = NonNullable<WorkerHome['stay']>;
-
-function openMap({ lat, lon, propertyName }: Stay): void {
-  const link = Platform.select({
-    ios: `maps://?ll=${lat},${lon}&q=${encodeURIComponent(propertyName)}`,
-    android: `geo:${lat},${lon}?q=${lat},${lon}`,
-    default: `https://www.openstreetmap.org/?mlat=${lat}&mlon=${lon}#map=17/${lat}/${lon}`,
-  });
-  Linking.openURL(link).catch(() => showToast(t('invites.noMaps'), 'bad'));
-}
 
 function BedCard({ stay }: { stay: Stay }): ReactElement {
   return (
@@ -55,7 +45,7 @@ function BedCard({ stay }: { stay: Stay }): ReactElement {
         kind="tonal"
         icon="location"
         label={t('invites.openMap')}
-        onPress={() => openMap(stay)}
+        onPress={() => openMap(stay, stay.propertyName)}
       />
     </Card>
   );

@@ -1,9 +1,8 @@
 import { isolateCode, isolateName, type Price, type PropertyDescription } from '@housing/domain';
 import type { ReactElement } from 'react';
-import { Linking } from 'react-native';
 import { ActionRow, Card, Fact, FactRow, Grid, Note, Rows, Section } from '@/components';
 import { format, t } from '@/i18n';
-import { showToast } from '@/services/toast';
+import { openMap } from '@/services/openMap';
 import { PinMap } from './PinMap';
 import { PriceLines } from './PriceLines';
 
@@ -28,11 +27,7 @@ function PriceSection({ property: { price, comingPrices } }: SectionsProps): Rea
   );
 }
 
-function LocationSection({ property: { lat, lon, address } }: SectionsProps): ReactElement {
-  const openMap = (): void =>
-    void Linking.openURL(`https://www.google.com/maps/search/?api=1&query=${lat},${lon}`).catch(
-      () => showToast(t('properties.mapFailed'), 'bad'),
-    );
+function LocationSection({ property: { lat, lon, address, name } }: SectionsProps): ReactElement {
   return (
     <Section title={t('properties.location')}>
       <PinMap key={`${lat},${lon}`} pin={{ lat, lon }} label={address} />
@@ -41,7 +36,7 @@ function LocationSection({ property: { lat, lon, address } }: SectionsProps): Re
           icon="location"
           title={isolateName(address)}
           hint={t('properties.openMap')}
-          onPress={openMap}
+          onPress={() => openMap({ lat, lon }, name)}
         />
       </Card>
     </Section>

@@ -98,7 +98,7 @@ export function PropertyStanding({ property }: { property: Property }): ReactEle
       )}
       {warning && <Note tone={warning.tone} icon="warning" message={warning.text} />}
       {status === 'suspended' && <Note tone="caution" message={t('properties.suspendedHint')} />}
-      {renewalNo && (
+      {renewalNo && renewalExpiry && (
         <Note
           title={t('properties.renewalWaiting')}
           message={t('properties.renewalDetails', { number: renewalNo, day: renewalExpiry })}

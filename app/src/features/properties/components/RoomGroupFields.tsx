@@ -21,7 +21,7 @@ function describeGroup(typed: unknown): string {
   if (!group) return '';
   return t('properties.roomRange', {
     first: group.firstLabel,
-    last: roomsOf(group).at(-1)?.label,
+    last: roomsOf(group).at(-1)?.label ?? group.firstLabel,
     beds: t('common.beds', { count: group.roomCount * group.bedsPerRoom }),
   });
 }
