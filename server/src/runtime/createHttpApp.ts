@@ -36,6 +36,7 @@ export async function createHttpApp(options: HttpOptions): Promise<FastifyInstan
   const { routes, gate, clock, webFolder, logger, trustProxy } = options;
   const app = Fastify({
     logger,
+    trustProxy,
     logController: new LogController({ disableRequestLogging: true }),
   });
   await app.register(multipart);
