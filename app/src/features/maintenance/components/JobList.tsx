@@ -7,7 +7,7 @@ import { go } from '@/navigation/go';
 import type { PagedQuery } from '@/store';
 import { POLLED, useJobs } from '../api';
 import { Countdown } from './Countdown';
-import { categoryLooks, placeName, statusPill } from './faultLooks';
+import { categoryLooks, roomName, statusPill } from './faultLooks';
 import { useJobActions } from './JobActions';
 import { useUnsentCards } from './UnsentCard';
 
@@ -23,9 +23,10 @@ function JobCard({ job, selection, children }: JobCardProps): ReactElement {
     <ListCard
       {...categoryLooks[category]}
       title={t(`maintenance.category.${category}`)}
-      subtitle={placeName(job)}
+      subtitle={roomName(job.roomLabel)}
       pill={statusPill(job.status)}
       facts={[
+        { icon: 'business-outline', text: job.propertyName },
         requestCount > 1 && { icon: 'layers', text: t('jobs.reports', { count: requestCount }) },
         staffName !== null && { icon: 'person-outline', text: staffName },
       ]}

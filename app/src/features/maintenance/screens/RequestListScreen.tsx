@@ -8,7 +8,7 @@ import type { ScreenProps } from '@/navigation/params';
 import { POLLED, useRequests } from '../api';
 import { Countdown } from '../components/Countdown';
 import { everything, FaultFilterSheet } from '../components/FaultFilterSheet';
-import { categoryLooks, placeName, reportAction, statusPill } from '../components/faultLooks';
+import { categoryLooks, roomName, reportAction, statusPill } from '../components/faultLooks';
 import { useUnsentCards } from '../components/UnsentCard';
 
 const statuses = requestFilterSchema.shape.status
@@ -21,9 +21,12 @@ function RequestCard({ request }: { request: RequestRow }): ReactElement {
     <ListCard
       {...categoryLooks[category]}
       title={t(`maintenance.category.${category}`)}
-      subtitle={placeName(request)}
+      subtitle={roomName(request.roomLabel)}
       pill={statusPill(status)}
-      facts={[{ icon: 'calendar-outline', text: format.instant(createdAt) }]}
+      facts={[
+        { icon: 'business-outline', text: request.propertyName },
+        { icon: 'calendar-outline', text: format.instant(createdAt) },
+      ]}
       badge={<Countdown dueAt={dueAt} resolvedAt={resolvedAt} />}
       needsAction={request.overdue}
       onPress={() => go.to('Request', { id })}
