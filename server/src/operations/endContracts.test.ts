@@ -1,5 +1,6 @@
 import {
   assignmentCalls,
+  certificateCalls,
   contractCalls,
   dashboardCalls,
   occupancyCalls,
@@ -35,7 +36,8 @@ describe('cancelling', () => {
     await server.travelTo(at('03-03'));
     const scene = await bookingScene(server);
     const { id } = await scene.agree({ terms: 3 });
-    await houseAndCheckIn(scene, 3);
+    const workerIds = await houseAndCheckIn(scene, 3);
+    await scene.staff.call(certificateCalls.issue, { workerIds });
     await server.travelTo(at('04-15'));
     expect(await scene.show(id)).toMatchObject({
       cancelWouldEndOn: '2027-04-30',
@@ -58,6 +60,8 @@ describe('cancelling', () => {
     expect(endings).toEqual(Array(4).fill(at('05-01 00:00')));
     const { items } = await scene.company.call(occupancyCalls.listEvents, {});
     expect(items.filter(({ type }) => type === 'out')).toHaveLength(3);
+    const revoked = await scene.company.call(certificateCalls.list, { status: 'revoked' });
+    expect(revoked.items).toHaveLength(3);
     expect((await scene.company.refusal(undoCancel, { id })).code).toBe('contractNotEnding');
   });
 

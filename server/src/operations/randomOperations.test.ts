@@ -43,7 +43,12 @@ async function readRows() {
       .where('releasedAt', 'is', null)
       .orderBy('bedId')
       .execute(),
-    open: await db.selectFrom('assignments').selectAll().where('endedAt', 'is', null).execute(),
+    open: await db
+      .selectFrom('assignments')
+      .selectAll()
+      .where('endedAt', 'is', null)
+      .orderBy('bedId')
+      .execute(),
     events: await db.selectFrom('checkEvents').selectAll().orderBy('id').execute(),
   };
 }
@@ -55,17 +60,19 @@ function pick<Item>(items: readonly Item[], seed: number): Item {
 /** Every operation, aimed by two random numbers. Many are refused, as on a stale screen. */
 async function operationsFor({ staff, propertyIds, companies }: World, a: number, b: number) {
   const { client, workerIds: everyone } = pick(companies, a >> 8);
-  const { contracts, taken } = await readRows();
+  const { contracts, taken, open } = await readRows();
   const live = contracts.filter((it) => it.isActive || it.status === 'requested');
   const own = live.filter(({ companyId }) => companyId === client.caller.companyId);
   const id = pick(own, a)?.id ?? '1';
+  const requestId = live.find(({ status }) => status === 'requested')?.id ?? id;
   const ownBeds = taken.filter((bed) => own.some((contract) => contract.id === bed.contractId));
   const bedId = pick(ownBeds, b)?.bedId ?? '1';
   const workerId = pick(everyone, a);
+  const stays = open.filter(({ companyId }) => companyId === client.caller.companyId);
   const workerIds = everyone.filter((it, index) => it === workerId || (b >> index) & 1);
   const propertyId = pick(propertyIds, a);
   const startDate = addDays(server.work().today, pick([0, 0, 0, 3], b >> 4));
-  const booking = { propertyId, startDate, bedCount: 1 + (b % 5), terms: 1 + (a % 3) };
+  const booking = { propertyId, startDate, bedCount: 1 + (b % 5), terms: 1 + (a % 5) };
   const jump = (hours: number) => server.travelTo(addHours(server.work().now, hours));
   return {
     book: () => client.send(contractCalls.book, booking),
@@ -74,17 +81,18 @@ async function operationsFor({ staff, propertyIds, companies }: World, a: number
       if (!response.ok) return response;
       return staff.send(contractCalls.approve, (await response.json()) as { id: Id });
     },
-    approve: () => staff.send(contractCalls.approve, { id }),
-    reject: () => staff.send(contractCalls.reject, { id, reason: 'Repairs' }),
+    approve: () => staff.send(contractCalls.approve, { id: requestId }),
+    reject: () => staff.send(contractCalls.reject, { id: requestId, reason: 'Repairs' }),
     withdraw: () => client.send(contractCalls.withdraw, { id }),
     cancel: () => client.send(contractCalls.cancel, { id }),
     undoCancel: () => client.send(contractCalls.undoCancel, { id }),
     renew: () => client.send(contractCalls.renew, { id, terms: 1 }),
-    giveBack: () => client.send(contractCalls.giveBack, { bedIds: [bedId] }),
+    giveBack: () =>
+      client.send(contractCalls.giveBack, { bedIds: [pick(stays, b)?.bedId ?? bedId] }),
     fill: () => client.send(assignmentCalls.fill, { workerIds }),
     assign: () => client.send(assignmentCalls.assign, { workerId, bedId }),
-    async swap() {
-      const swapWith = (await readRows()).open.find((it) => it.bedId === bedId)?.workerId;
+    swap() {
+      const swapWith = open.find((it) => it.bedId === bedId)?.workerId;
       return client.send(assignmentCalls.assign, { workerId, bedId, swapWith });
     },
     move: () => client.send(assignmentCalls.move, { workerIds, propertyId }),
@@ -99,15 +107,15 @@ async function operationsFor({ staff, propertyIds, companies }: World, a: number
 type OperationName = keyof Awaited<ReturnType<typeof operationsFor>>;
 
 const WEIGHTS: Record<OperationName, number> = {
-  book: 2,
+  book: 3,
   agree: 5,
   approve: 2,
   reject: 2,
   withdraw: 3,
-  cancel: 3,
+  cancel: 2,
   undoCancel: 2,
   renew: 2,
-  giveBack: 3,
+  giveBack: 5,
   fill: 5,
   assign: 2,
   swap: 2,
@@ -117,7 +125,7 @@ const WEIGHTS: Record<OperationName, number> = {
   checkIn: 4,
   checkOut: 1,
   waitHours: 2,
-  waitDays: 2,
+  waitDays: 3,
 };
 
 type Rows = Awaited<ReturnType<typeof readRows>>;
