@@ -26,6 +26,7 @@ export const dashboardSchema = bedFiguresSchema.extend({
   /** Free beds that the company has neither given back nor cancelled, and what they cost. */
   idleBeds: z.int(),
   idleMonthlyHalalas: z.int(),
+  idleContractIds: z.array(idSchema),
   /** The soonest first. */
   endingContracts: z.array(
     z.object({ id: idSchema, propertyName: z.string(), lastDay: daySchema, bedCount: z.int() }),

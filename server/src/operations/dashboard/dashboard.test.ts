@@ -2,6 +2,7 @@ import {
   assignmentCalls,
   contractCalls,
   dashboardCalls,
+  requestCalls,
   occupancyCalls,
   type Id,
 } from '@housing/domain';
@@ -69,8 +70,10 @@ test("a new company sees zeros, whatever its neighbours' figures", async () => {
   const propertyId = await liveProperty(server);
   await house(await activeContract(server, company, { propertyId, bedCount: 4 }), 3, 2);
   const newcomer = await newCompany(server);
-  const { properties, endingContracts, ...figures } = await newcomer.call(dashboardCalls.show);
-  expect([...properties, ...endingContracts]).toEqual([]);
+  const { properties, endingContracts, idleContractIds, ...figures } = await newcomer.call(
+    dashboardCalls.show,
+  );
+  expect([...properties, ...endingContracts, ...idleContractIds]).toEqual([]);
   expect(new Set(Object.values(figures))).toEqual(new Set([0]));
 });
 
@@ -100,8 +103,23 @@ test('empty beds stop asking for attention once given back or cancelled', async 
   expect(await dashboard()).toMatchObject({
     freeBeds: 5,
     idleBeds: 2,
+    idleContractIds: [id],
     idleMonthlyHalalas: 110_000,
   });
   await company.call(contractCalls.cancel, { id });
   expect(await dashboard()).toMatchObject({ bookedBeds: 8, activeContracts: 1, idleBeds: 0 });
+});
+
+test('a request counts as overdue from exactly 24 hours', async () => {
+  const propertyId = await liveProperty(server);
+  await activeContract(server, company, { propertyId, bedCount: 2 });
+  await company.call(requestCalls.create, {
+    propertyId,
+    category: 'ac',
+    description: 'The hall is not being cooled.',
+  });
+  await server.travelTo(at('07-02 08:59:59'));
+  expect(await dashboard()).toMatchObject({ openRequests: 1, overdueRequests: 0 });
+  await server.travelTo(at('07-02 09:00'));
+  expect(await dashboard()).toMatchObject({ openRequests: 1, overdueRequests: 1 });
 });

@@ -72,6 +72,7 @@ export async function showDashboard(context: Context<'company'>): Promise<Dashbo
     ),
     idleBeds: sum(active, idleBedsOf),
     idleMonthlyHalalas: sum(active, (contract) => idleBedsOf(contract) * contract.perBedHalalas),
+    idleContractIds: active.filter((contract) => idleBedsOf(contract) > 0).map(({ id }) => id),
     endingContracts: active
       .filter(({ lastDay }) => daysBetween(today, lastDay) <= ENDING_SOON_DAYS)
       .map(({ id, propertyName, lastDay, beds }) => ({

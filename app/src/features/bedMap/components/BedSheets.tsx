@@ -35,7 +35,7 @@ function BedMenu(props: BedSheetProps & { onChoose: (step: Step) => void }): Rea
   const { bed, onClose, onChoose } = props;
   const { label, status, occupant, contractId } = bed;
   const isStaff = useUser().role === 'staff';
-  const open = (screen: 'WorkerDetail', id: string): void => {
+  const open = (screen: 'WorkerDetail' | 'Contract', id: string): void => {
     onClose();
     go.to(screen, { id });
   };
@@ -68,6 +68,13 @@ function BedMenu(props: BedSheetProps & { onChoose: (step: Step) => void }): Rea
             icon="person"
             title={t('bedMap.openWorker')}
             onPress={() => open('WorkerDetail', occupant.id)}
+          />
+        )}
+        {contractId !== null && (
+          <ActionRow
+            icon="document-text"
+            title={t('bedMap.openContract')}
+            onPress={() => open('Contract', contractId)}
           />
         )}
         {isStaff && contractId !== null && (

@@ -1,3 +1,4 @@
+import { isolateName } from '@housing/domain';
 import { useState, type ReactElement } from 'react';
 import { useWindowDimensions } from 'react-native';
 import { EmptyState, PagedList, Picker, QueryView, Screen, SearchStrip } from '@/components';
@@ -52,7 +53,10 @@ export function BedMapScreen({ route: { params } }: ScreenProps<'BedMap'>): Reac
   }
 
   const bedCount = Object.values(counts ?? {}).reduce((total, count) => total + count, 0);
-  const facts = [choices.length === 1 && property.name, t('common.beds', { count: bedCount })];
+  const facts = [
+    choices.length === 1 && isolateName(property.name),
+    t('common.beds', { count: bedCount }),
+  ];
   return (
     <Screen
       list

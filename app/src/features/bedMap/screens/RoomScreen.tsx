@@ -1,4 +1,4 @@
-import type { MapBed } from '@housing/domain';
+import { isolateName, type MapBed } from '@housing/domain';
 import { useState, type ReactElement } from 'react';
 import { Grid, Note, QueryView, Screen } from '@/components';
 import { t } from '@/i18n';
@@ -16,7 +16,9 @@ export function RoomScreen({ route: { params } }: ScreenProps<'Room'>): ReactEle
   return (
     <Screen
       title={room ? t('housing.room', { room: room.label }) : t('menu.BedMap')}
-      subtitle={room && `${room.propertyName} · ${t(`common.housingFor.${room.gender}`)}`}
+      subtitle={
+        room && `${isolateName(room.propertyName)} · ${t(`common.housingFor.${room.gender}`)}`
+      }
       actions={[
         room && {
           icon: 'construct-outline',

@@ -1,4 +1,4 @@
-import type { Dashboard } from '@housing/domain';
+import type { Dashboard, Id } from '@housing/domain';
 import type { ComponentProps, ReactElement } from 'react';
 import { ActionRow, Card, Note, Rows, Section } from '@/components';
 import { t } from '@/i18n';
@@ -6,31 +6,63 @@ import { go } from '@/navigation/go';
 
 type ToDo = ComponentProps<typeof ActionRow>;
 
+const beds = (count: number): string => t('common.beds', { count });
 const workers = (count: number): string => t('common.workers', { count });
+
+function wayToBeds({ freeBeds, heldBeds }: Dashboard): Pick<ToDo, 'hint' | 'onPress'> {
+  if (freeBeds > 0) return { hint: t('dashboard.fillHint'), onPress: () => go.to('FillBeds') };
+  if (heldBeds > 0) return { hint: t('dashboard.waitHint'), onPress: () => go.to('Bookings') };
+  return { hint: t('dashboard.bookHint'), onPress: () => go.to('Browse') };
+}
+
+function openContracts([id, ...others]: Id[]): void {
+  if (id && others.length === 0) go.to('Contract', { id });
+  else go.to('Bookings');
+}
 
 /** The most urgent first. */
 function toDosOf(dashboard: Dashboard): ToDo[] {
-  const { workersWithoutBed, workersNotArrived } = dashboard;
+  const { overdueRequests, workersWithoutBed, workersNotArrived, idleBeds, heldBeds } = dashboard;
   const lines: (ToDo | false)[] = [
-    dashboard.overdueRequests > 0 && {
-      icon: 'alarm',
+    overdueRequests > 0 && {
+      icon: 'alert-circle',
       tone: 'bad',
-      title: t('dashboard.overdue', { count: dashboard.overdueRequests }),
+      title: t('dashboard.overdue', { count: overdueRequests }),
       hint: t('dashboard.overdueHint'),
       onPress: () => go.to('Maintenance', { status: 'overdue' }),
     },
+    ...dashboard.endingContracts.map(({ id, propertyName, lastDay, bedCount }): ToDo => ({
+      icon: 'calendar',
+      tone: 'caution',
+      title: t('dashboard.ending', { lastDay }),
+      hint: t('dashboard.endingHint', { property: propertyName, beds: beds(bedCount) }),
+      onPress: () => go.to('Contract', { id }),
+    })),
     workersWithoutBed > 0 && {
       icon: 'person-add',
       tone: 'caution',
       title: t('dashboard.withoutBed', { workers: workers(workersWithoutBed) }),
-      hint: t('dashboard.fillHint'),
-      onPress: () => go.to('FillBeds'),
+      ...wayToBeds(dashboard),
     },
     workersNotArrived > 0 && {
       icon: 'time',
       title: t('dashboard.notArrived', { workers: workers(workersNotArrived) }),
       hint: t('dashboard.notArrivedHint'),
       onPress: () => go.to('Workers', { status: 'notArrived' }),
+    },
+    idleBeds > 0 && {
+      icon: 'bed',
+      tone: 'good',
+      title: t('dashboard.idle', { beds: beds(idleBeds) }),
+      hint: t('dashboard.idleHint', { cost: dashboard.idleMonthlyHalalas }),
+      onPress: () => openContracts(dashboard.idleContractIds),
+    },
+    heldBeds > 0 && {
+      icon: 'hourglass',
+      tone: 'info',
+      title: t('dashboard.held', { beds: beds(heldBeds) }),
+      hint: t('dashboard.heldHint'),
+      onPress: () => go.to('Bookings'),
     },
   ];
   return lines.filter((line) => line !== false);
