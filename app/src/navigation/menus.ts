@@ -1,6 +1,5 @@
 import type { Role, User } from '@housing/domain';
 import type { IconName } from '@/components';
-import { signedInScreens } from './screens';
 
 export const menuIcons = {
   Dashboard: 'home',
@@ -58,8 +57,6 @@ const menus: Record<Role, Menu> = {
 };
 
 export function menuFor({ role, isLead }: Pick<User, 'role' | 'isLead'>): Menu {
-  const isOffered = (name: MenuName): boolean =>
-    name in signedInScreens && (name !== 'Staff' || isLead);
-  const tabs = menus[role].tabs.filter(isOffered);
-  return { tabs: tabs.length > 0 ? tabs : ['Profile'], more: menus[role].more.filter(isOffered) };
+  const { tabs, more } = menus[role];
+  return { tabs, more: more.filter((name) => name !== 'Staff' || isLead) };
 }
