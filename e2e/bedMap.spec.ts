@@ -1,0 +1,74 @@
+import { bedMapCalls, dashboardCalls, type RoomDetail } from '@housing/domain';
+import { expect, test } from './support';
+import type { StandIn } from './support/standIn';
+
+async function firstRoomOf(
+  standIn: StandIn,
+  account: 'company-small' | 'company-large',
+): Promise<RoomDetail> {
+  const company = await standIn.as(account);
+  const { items: properties } = await company.call(bedMapCalls.listProperties, {});
+  const { items: rooms } = await company.call(bedMapCalls.listRooms, { id: properties[0]!.id });
+  return company.call(bedMapCalls.showRoom, { id: rooms[0]!.id });
+}
+
+test('a manager releases a bed, finds it from the dashboard and assigns it again', async ({
+  app,
+  t,
+  standIn,
+  page,
+}) => {
+  const room = await firstRoomOf(standIn, 'company-small');
+  const { label, occupant } = room.beds[0]!;
+  await app.open('company-small', `Room/${room.id}`);
+  await app.tap(t('bedMap.bed', { label }));
+  await app.tap(t('bedMap.release'));
+  await app.tap(t('housing.release'));
+  await app.tap(t('housing.keepBeds'));
+
+  await app.open('company-small');
+  await expect(page.getByRole('group', { name: `${t('dashboard.free')}: 1` })).toBeVisible();
+  await app.tap(room.propertyName);
+  await app.tap(t('bedMap.status.free'));
+  await app.tap(t('housing.freeCount', { count: 1 }));
+  await app.tap(t('bedMap.assign'));
+  await app.tap(occupant!.name);
+  await expect(app.control(t('bedMap.bed', { label }))).toContainText(
+    t('bedMap.status.notArrived'),
+  );
+  const company = await standIn.as('company-small');
+  expect(await company.call(dashboardCalls.show, {})).toMatchObject({ freeBeds: 0 });
+});
+
+test('staff replace an occupied bed, restore it and take it out again', async ({
+  app,
+  t,
+  standIn,
+}) => {
+  const room = await firstRoomOf(standIn, 'company-large');
+  const bed = app.control(t('bedMap.bed', { label: room.beds[0]!.label }));
+  await app.open('staff', `Room/${room.id}`);
+  await app.tap(bed);
+  await app.tap(t('bedMap.replace'));
+  await expect(app.control(t('common.cancel'))).toBeVisible();
+  await app.tap(t('bedMap.replace'));
+  await expect(bed).toContainText(t('bedMap.status.outOfService'));
+
+  await app.tap(bed);
+  await app.tap(t('bedMap.restore'));
+  await expect(bed).toContainText(t('bedMap.status.free'));
+  await app.tap(bed);
+  await app.tap(t('bedMap.takeOut'));
+  await expect(bed).toContainText(t('bedMap.status.outOfService'));
+});
+
+test('the dashboard keeps its figures offline, across a restart', async ({ app, t, page }) => {
+  const booked = page.getByRole('group', { name: `${t('dashboard.booked')}: 650` });
+  await app.open('company-large');
+  await expect(booked).toBeVisible();
+  await page.waitForFunction(() => JSON.stringify(localStorage).includes('bookedBeds'));
+  await app.setOffline(true);
+  await page.reload();
+  await expect(app.text(t('common.offline'))).toBeVisible();
+  await expect(booked).toBeVisible();
+});
