@@ -11,7 +11,7 @@ test('booking 4 of 10 beds shows 2,200 SAR a month and leaves 6 free', async ({
   const company = await standIn.as('company-new');
   const { id, name } = await tenBedProperty(company);
   await app.open(company, `Unit/${id}`);
-  await app.tap(t('properties.book'));
+  await app.tap(t('contracts.bookBeds'));
   await app.field(t('contracts.bedCount')).fill('4');
   await expect(app.text(formatMoney(220_000, language))).toBeVisible();
   await app.tap(t('contracts.requestCount', { beds: t('common.beds', { count: 4 }) }));

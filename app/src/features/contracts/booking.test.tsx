@@ -21,7 +21,7 @@ test('a manager signs in and books, and the draft outlives a lost connection', a
 
   act(() => go.to('Browse'));
   await tap(new RegExp(name));
-  await tap(t('properties.book'));
+  await tap(t('contracts.bookBeds'));
   await fill(t('contracts.bedCount'), '٤');
   await screen.findByText(format.money(220_000));
   const request = t('contracts.requestCount', { beds: t('common.beds', { count: 4 }) });
