@@ -21,6 +21,7 @@ export * from './Pill';
 export * from './QueryView';
 export * from './Screen';
 export * from './SearchStrip';
+export * from './SelectAll';
 export * from './SelectionBar';
 export * from './sheets/ConfirmSheet';
 export { UnderSheets } from './sheets/openSheets';

@@ -1,6 +1,6 @@
 import type { WorkerCounts, WorkerFilter } from '@housing/domain';
 import { type ReactElement, useState } from 'react';
-import { Button, type EmptyStateProps, PagedList, Row, Screen, Shortcut, Text } from '@/components';
+import { type EmptyStateProps, PagedList, Screen, SelectAll, Shortcut } from '@/components';
 import { useSelection } from '@/hooks';
 import { t } from '@/i18n';
 import { go } from '@/navigation/go';
@@ -61,11 +61,6 @@ export function WorkersScreen({ route: { params } }: ScreenProps<'Workers'>): Re
   const waiting = counts?.statuses.noBed ?? 0;
   const offersFill = waiting > 0 && (!isFiltered || filter.status === 'noBed');
 
-  async function selectAll(): Promise<void> {
-    const reply = await matchingIds.run(filter);
-    if (reply) selection.replace(reply.ids);
-  }
-
   return (
     <Screen
       list
@@ -101,20 +96,12 @@ export function WorkersScreen({ route: { params } }: ScreenProps<'Workers'>): Re
                   onPress={() => go.to('FillBeds')}
                 />
               )}
-              <Row>
-                <Text variant="label" ink="second" aria-live="polite" grow>
-                  {t(isFiltered ? 'workers.matching' : 'common.workers', { count: total })}
-                </Text>
-                {canSelect && (
-                  <Button
-                    kind="text"
-                    small
-                    label={t('common.selectAll')}
-                    busy={matchingIds.isSending}
-                    onPress={selectAll}
-                  />
-                )}
-              </Row>
+              <SelectAll
+                summary={t(isFiltered ? 'workers.matching' : 'common.workers', { count: total })}
+                matchingIds={matchingIds}
+                filter={filter}
+                selection={canSelect ? selection : undefined}
+              />
             </>
           )
         }
