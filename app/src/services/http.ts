@@ -67,12 +67,15 @@ function noteReply(reply: AxiosResponse | undefined): void {
   isReachable.set(reply !== undefined);
 }
 
-export async function request(config: AxiosRequestConfig): Promise<Outcome<unknown>> {
+/** `version` changes whenever the reply to a read does. */
+export type Answer = Outcome<unknown> & { version?: string };
+
+export async function request(config: AxiosRequestConfig): Promise<Answer> {
   const headers = { ...config.headers, ...authorization(), 'Accept-Language': language };
   try {
     const reply = await client.request({ ...config, baseURL: apiAddress(), headers });
     noteReply(reply);
-    return { data: reply.data };
+    return { data: reply.data, version: reply.headers.etag };
   } catch (error) {
     const failure = toFailure(error);
     if (axios.isAxiosError(error) && failure.kind !== 'timedOut') noteReply(error.response);

@@ -2,8 +2,8 @@ import type { Instant, Page } from '@housing/domain';
 import type { Dispatch } from '@reduxjs/toolkit';
 import { createApi, type BaseQueryFn } from '@reduxjs/toolkit/query/react';
 import type { AxiosRequestConfig } from 'axios';
-import type { Failure, Outcome } from '@/services/failure';
-import { request } from '@/services/http';
+import type { Failure } from '@/services/failure';
+import { request, type Answer } from '@/services/http';
 import { serverNow } from '@/services/serverClock';
 import { sessionToken } from '@/services/token';
 import { sessionExpired } from './session';
@@ -17,13 +17,14 @@ export interface Read {
 export interface Dated<Body = unknown> {
   body: Body;
   at: Instant;
+  version?: string;
 }
 
 /** Sends a request, and returns the user to sign-in if the server no longer knows them. */
 export async function requestInSession(
   config: AxiosRequestConfig,
   dispatch: Dispatch,
-): Promise<Outcome<unknown>> {
+): Promise<Answer> {
   const sentToken = sessionToken.get();
   const outcome = await request(config);
   // A late 401 for an earlier session must not end the present one.
@@ -35,11 +36,15 @@ export async function requestInSession(
 }
 
 const baseQuery: BaseQueryFn<AxiosRequestConfig, unknown, Failure> = async (config, store) => {
-  const { data, failure } = await requestInSession(config, store.dispatch);
-  return failure ? { error: failure } : { data };
+  const { data, failure, version } = await requestInSession(config, store.dispatch);
+  return failure ? { error: failure } : { data, meta: { version } };
 };
 
-const dated = <Body>(body: Body): Dated<Body> => ({ body, at: serverNow() });
+const dated = <Body>(body: Body, meta?: object): Dated<Body> => ({
+  ...meta,
+  body,
+  at: serverNow(),
+});
 
 /** Beds, workers, contracts and figures all move together, so any write refreshes every read. */
 export const EVERYTHING = ['server' as const];

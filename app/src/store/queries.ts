@@ -2,11 +2,11 @@ import type { Call, CallInput, CallReply, Instant, Page } from '@housing/domain'
 import { NavigationContext } from '@react-navigation/native';
 import type { SerializedError } from '@reduxjs/toolkit';
 import { skipToken } from '@reduxjs/toolkit/query';
-import { useContext, useEffect, useMemo } from 'react';
+import { useContext, useEffect, useEffectEvent, useMemo } from 'react';
 import { AppState } from 'react-native';
 import { t } from '@/i18n';
 import type { Failure } from '@/services/failure';
-import { urlOf } from '@/services/http';
+import { request, urlOf } from '@/services/http';
 import { api, type Dated, type Read } from './api';
 import { useAppSelector } from './state';
 
@@ -28,7 +28,7 @@ export interface PagedQuery<Item, First = unknown> extends Query<First> {
 }
 
 interface QueryOptions {
-  /** Asks again this often while the screen is in front. */
+  /** Looks this often for a change in the reply, or in a list's first page. */
   pollSeconds?: number;
   /** Shows the previous input's reply while the new one loads. Lists always do. */
   keepPrevious?: boolean;
@@ -57,26 +57,32 @@ interface Fetching {
   error?: Failure | SerializedError;
   isFetching: boolean;
   isUninitialized: boolean;
+  originalArgs?: Read;
   refetch: () => Promise<unknown>;
 }
 
-/** Refetches when the screen comes back to the front, and on a timer while it is there. */
+/** Refetches when the screen comes back to the front, and when a poll there finds a change. */
 function useFreshness(
-  { error, isFetching, isUninitialized, refetch }: Fetching,
+  { error, isFetching, isUninitialized, originalArgs, refetch }: Fetching,
+  shown: Dated | undefined,
   pollSeconds: number | undefined,
 ): Pick<Query<unknown>, 'failure' | 'isFetching' | 'refetch'> {
   const navigation = useContext(NavigationContext);
+  const isOutdated = useEffectEvent(async () => {
+    if (navigation?.isFocused() === false || AppState.currentState === 'background') return false;
+    if (error || !shown?.version) return true;
+    // A failed poll has no version, so the read itself gets to report the failure.
+    return (await request({ method: 'HEAD', url: originalArgs?.url })).version !== shown.version;
+  });
   useEffect(() => {
     if (isUninitialized) return undefined;
-    const stopWatching = navigation?.addListener('focus', () => void refetch());
-    const poll = (): void => {
-      if (navigation?.isFocused() !== false && AppState.currentState !== 'background') {
-        void refetch();
-      }
-    };
+    let isWatching = true;
+    const stopListening = navigation?.addListener('focus', () => void refetch());
+    const poll = async (): Promise<unknown> => (await isOutdated()) && isWatching && refetch();
     const timer = pollSeconds ? setInterval(poll, pollSeconds * 1000) : undefined;
     return () => {
-      stopWatching?.();
+      isWatching = false;
+      stopListening?.();
       clearInterval(timer);
     };
   }, [navigation, isUninitialized, refetch, pollSeconds]);
@@ -96,7 +102,7 @@ export function defineQuery<C extends Call>(
   return function useQuery(...[input, options]) {
     const [read, copy] = useRead(call, input, keptOffline);
     const result = api.useReadQuery(read);
-    const freshness = useFreshness(result, options?.pollSeconds);
+    const freshness = useFreshness(result, result.currentData, options?.pollSeconds);
     const previous = options?.keepPrevious && result.isFetching ? result.data : undefined;
     const isGone = freshness.failure?.kind === 'refused' && freshness.failure.status === 404;
     const reply = isGone ? undefined : (result.currentData ?? copy?.[0] ?? previous);
@@ -116,7 +122,7 @@ export function definePagedQuery<C extends Call>(
       Dated<Page<ItemOf<C>>>[] | undefined;
     const items = useMemo(() => pages?.flatMap(({ body }) => body.items) ?? [], [pages]);
     return {
-      ...useFreshness(result, options?.pollSeconds),
+      ...useFreshness(result, pages?.[0], options?.pollSeconds),
       data: pages?.[0]?.body as CallReply<C> | undefined,
       updatedAt: pages?.[0]?.at,
       url: read === skipToken ? undefined : read.url,

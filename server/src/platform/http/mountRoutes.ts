@@ -87,7 +87,10 @@ export function mountRoutes(app: FastifyInstance, routes: readonly Route[], gate
         const result = await handle(context, input);
         if (call.reply === 'file') return sendDownload(reply, result as Download);
         // Parsing drops every field that the call does not declare, so none leaks by accident.
-        return call.reply.parse(result ?? {});
+        const body = JSON.stringify(call.reply.parse(result ?? {}));
+        // A polling screen asks with HEAD, and reads again only when this changes.
+        if (call.method === 'GET') reply.header('etag', `W/"${sha256(body).slice(0, 16)}"`);
+        return reply.type('application/json').send(body);
       },
     });
   }
