@@ -44,3 +44,8 @@ export function searchForm(text: string): string {
 export function labelOrder(label: string): string {
   return searchForm(label).replace(/\d+/g, (digits) => digits.padStart(6, '0'));
 }
+
+/** The form in which a room's label is searched: `b12` finds `B-12`. */
+export function searchLabelOf(label: string): string {
+  return tidyCode(searchForm(label));
+}

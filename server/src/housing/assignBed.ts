@@ -1,20 +1,11 @@
 import type { assignmentCalls, CheckedInput, Id, Placements } from '@housing/domain';
-import { anyId } from '../platform/database/expressions';
 import { once } from '../platform/idempotency';
 import { notFound, refuse } from '../platform/refusal';
-import { type BookedBed, bookedBeds } from './bookedBeds';
+import { findBookedBeds } from './bookedBeds';
 import { type Assigner, findLodgers, lockCompanyOf, type Lodger } from './lodgers';
 import { placementsOf, placeWorkers, type Plan, wouldLoseBed } from './placeWorkers';
 
 type AssignInput = CheckedInput<typeof assignmentCalls.assign>;
-
-function findBeds(assigner: Assigner, companyId: Id, bedIds: Id[]): Promise<BookedBed[]> {
-  return assigner.db
-    .selectFrom(bookedBeds(assigner, companyId).as('beds'))
-    .selectAll()
-    .where('id', '=', anyId(bedIds))
-    .execute();
-}
 
 async function planAssignment(
   assigner: Assigner,
@@ -26,7 +17,7 @@ async function planAssignment(
   if (worker.hasLeft) throw refuse('workerHasLeft');
   if (fromBedId !== undefined && fromBedId !== ownBedId) throw refuse('workerBedChanged');
 
-  const beds = await findBeds(assigner, companyId, ownBedId ? [bedId, ownBedId] : [bedId]);
+  const beds = await findBookedBeds(assigner, companyId, ownBedId ? [bedId, ownBedId] : [bedId]);
   const target = beds.find(({ id }) => id === bedId);
   if (!target) throw refuse('bedNotBooked', { field: 'bedId' });
   const plan: Plan = new Map([[worker, target]]);

@@ -1,6 +1,7 @@
 import type { Day, Id, OpenBed } from '@housing/domain';
 import { type RawBuilder, sql } from 'kysely';
 import type { Work } from '../platform/context';
+import { anyId } from '../platform/database/expressions';
 
 export interface BookedBed extends OpenBed {
   id: Id;
@@ -16,10 +17,11 @@ export interface BookedBed extends OpenBed {
 }
 
 /**
- * The beds of a company's active contracts, as a table. `offset 0` keeps each join a lookup by key,
- * whatever the statistics say. Contracts that are ending, then those yet to start, are filled last.
+ * The beds of a company's active contracts, or those among `bedIds`, as a table. `offset 0` keeps
+ * each join a lookup by key, whatever the statistics say. Contracts that are ending, then those yet
+ * to start, are filled last.
  */
-export function bookedBeds({ today }: Work, companyId: Id): RawBuilder<BookedBed> {
+export function bookedBeds({ today }: Work, companyId: Id, bedIds?: Id[]): RawBuilder<BookedBed> {
   return sql`(
     select bed.id, bed.label, bed.position, bed.room_id,
       room.label as room_label, room.position as room_position,
@@ -30,7 +32,8 @@ export function bookedBeds({ today }: Work, companyId: Id): RawBuilder<BookedBed
     from contracts,
       lateral (select * from properties where id = contracts.property_id offset 0) property,
       lateral (
-        select * from contract_beds where contract_id = contracts.id and released_at is null offset 0
+        select * from contract_beds where contract_id = contracts.id and released_at is null
+          and ${bedIds ? sql`bed_id = ${anyId(bedIds)}` : sql`true`} offset 0
       ) booked,
       lateral (select * from beds where id = booked.bed_id offset 0) bed,
       lateral (select * from rooms where id = bed.room_id offset 0) room
@@ -38,5 +41,10 @@ export function bookedBeds({ today }: Work, companyId: Id): RawBuilder<BookedBed
   )`;
 }
 
-/** For a row of `bookedBeds`: empty, and not being given back. */
-export const isFillable = sql<boolean>`occupant_id is null and leaves_on is null`;
+export function findBookedBeds(work: Work, companyId: Id, bedIds?: Id[]): Promise<BookedBed[]> {
+  return work.db
+    .selectFrom(bookedBeds(work, companyId, bedIds).as('beds'))
+    .selectAll()
+    .orderBy('id')
+    .execute();
+}

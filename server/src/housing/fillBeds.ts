@@ -12,7 +12,7 @@ import {
 import { once } from '../platform/idempotency';
 import { notFound } from '../platform/refusal';
 import { nameSkipped } from '../workers/nameSkipped';
-import { type BookedBed, bookedBeds } from './bookedBeds';
+import { type BookedBed, findBookedBeds } from './bookedBeds';
 import {
   type Assigner,
   companyOf,
@@ -31,13 +31,7 @@ async function survey(
   companyId: Id,
   workerIds?: Id[],
 ): Promise<{ beds: BookedBed[]; lodgers: Lodger[] }> {
-  const beds = await assigner.db
-    .selectFrom(bookedBeds(assigner, companyId).as('beds'))
-    .selectAll()
-    .orderBy('propertyId')
-    .orderBy('roomPosition')
-    .orderBy('position')
-    .execute();
+  const beds = await findBookedBeds(assigner, companyId);
   const occupantIds = beds.flatMap(({ occupantId }) => occupantId ?? []);
   const ids = workerIds && [...workerIds, ...occupantIds];
   return { beds, lodgers: await findLodgers(assigner, companyId, ids) };

@@ -3,35 +3,59 @@ import {
   type BedChoice,
   type CallReply,
   type CheckedInput,
+  type Day,
+  type Id,
   idSchema,
   latinDigits,
   type Page,
-  searchForm,
+  searchLabelOf,
 } from '@housing/domain';
 import { type RawBuilder, sql } from 'kysely';
 import { z } from 'zod';
 import type { Context } from '../platform/context';
-import { countWhere } from '../platform/database/expressions';
+import { type IdSet, isAmong } from '../platform/database/expressions';
 import { readCursor, toPage } from '../platform/database/paging';
 import { notFound } from '../platform/refusal';
-import { bookedBeds, isFillable } from './bookedBeds';
-import { type Assigner, companyOf, findLodgers } from './lodgers';
+import { isNamed } from '../workers/matchingWorkers';
+import { assignedBedsOf, bedsOf, isEmptyIn } from './bedSets';
+import { bookedBeds } from './bookedBeds';
+import { type Assigner, companyOf, findLodgers, type Lodger } from './lodgers';
 
-const placeSchema = z.tuple([z.boolean(), idSchema, z.int32(), z.int32()]);
+const placeSchema = z.tuple([z.boolean(), idSchema]);
 
 const occupant = sql<BedChoice['occupant']>`(
   select json_build_object('id', workers.id::text, 'name', name)
   from workers where workers.id = occupant_id
 )`;
 
-function mentions(search: string): RawBuilder<boolean> {
-  return sql`(
-    strpos(lower(concat_ws(' ', room_label, label, property_name)), lower(${latinDigits(search)})) > 0
-    or (select strpos(search_name, ${searchForm(search)}) > 0 from workers where workers.id = occupant_id)
-  )`;
+function activeContracts(companyId: Id): IdSet {
+  return sql`select id from contracts where company_id = ${companyId} and is_active`;
 }
 
-/** The worker's own property comes first. */
+/** Those for the worker's gender. Whoever has a bed tonight is offered none that starts later. */
+function contractsFor({ gender, bed }: Lodger, companyId: Id, today: Day): IdSet {
+  return sql`${activeContracts(companyId)}
+    and (select gender_designation from properties where id = property_id) = ${gender}
+    and ${bed && bed.startDate <= today ? sql`start_date <= ${today}` : sql`true`}`;
+}
+
+/** For a row of `contract_beds`: its property, room or occupant is what was searched for. */
+function mentions(search: string, companyId: Id, contracts: IdSet): RawBuilder<boolean> {
+  const properties = sql`any(array(select property_id from contracts where id in (${contracts})))`;
+  const namedProperties = sql<Id>`select id from properties
+    where id = ${properties} and strpos(lower(name), lower(${latinDigits(search)})) > 0`;
+  const bedsOfRooms = sql<Id>`select id from beds where room_id = any(array(
+    select id from rooms
+    where property_id = ${properties} and strpos(search_label, ${searchLabelOf(search)}) > 0
+  ))`;
+  const bedsOfWorkers = sql<Id>`
+    select (select bed_id from assignments where worker_id = workers.id and ended_at is null)
+    from workers where company_id = ${companyId} and ${isNamed(search)}`;
+  return sql`(${isAmong('property_id', namedProperties)}
+    or ${isAmong('bed_id', bedsOfRooms)} or ${isAmong('bed_id', bedsOfWorkers)})`;
+}
+
+/** The worker's own property comes first. The page is cut before any label is looked up. */
 export async function listBedChoices(
   assigner: Assigner,
   input: CheckedInput<typeof assignmentCalls.bedChoices>,
@@ -41,39 +65,41 @@ export async function listBedChoices(
   const [worker] = await findLodgers(assigner, companyId, [input.id]);
   if (!worker) throw notFound();
   const after = readCursor(input, placeSchema);
+  const contracts = contractsFor(worker, companyId, today);
   const isElsewhere = sql<boolean>`property_id is distinct from ${worker.bed?.propertyId ?? null}`;
-  const place = sql`${isElsewhere}, property_id, room_position, position`;
+  const isWanted = sql<boolean>`${input.search ? mentions(input.search, companyId, contracts) : sql`true`}
+    and ${after ? sql`(${isElsewhere}, bed_id) > (${sql.join(after)})` : sql`true`}`;
+  const choices = input.taken
+    ? assignedBedsOf(contracts, sql`${isWanted} and worker_id <> ${worker.id}`)
+    : bedsOf(contracts, sql`${isWanted} and ${isEmptyIn(contracts)}`);
+  const cut = await sql<{ bedId: Id }>`
+    ${choices} order by ${isElsewhere}, bed_id limit ${input.limit + 1}`.execute(db);
 
-  let query = db
-    .selectFrom(bookedBeds(assigner, companyId).as('beds'))
+  const bedIds = cut.rows.map(({ bedId }) => bedId);
+  const beds = await db
+    .selectFrom(bookedBeds(assigner, companyId, bedIds).as('beds'))
     .select(['id', 'label', 'roomLabel', 'propertyName', 'startDate', 'leavesOn'])
-    .select(['propertyId', 'roomPosition', 'position'])
     .select([occupant.as('occupant'), isElsewhere.as('isElsewhere')])
-    .where('gender', '=', worker.gender)
-    .where((eb) => (input.taken ? eb('occupantId', '<>', worker.id) : eb('occupantId', 'is', null)))
-    .orderBy(place)
-    .limit(input.limit + 1);
-  if (worker.bed && worker.bed.startDate <= today) query = query.where('startDate', '<=', today);
-  if (input.search) query = query.where(mentions(input.search));
-  if (after) query = query.where(sql<boolean>`(${place}) > (${sql.join(after)})`);
-  return toPage(await query.execute(), input, (bed) => [
-    bed.isElsewhere,
-    bed.propertyId,
-    bed.roomPosition,
-    bed.position,
-  ]);
+    .orderBy('isElsewhere')
+    .orderBy('id')
+    .execute();
+  return toPage(beds, input, (bed) => [bed.isElsewhere, bed.id]);
 }
 
-export async function listVacancies(
-  manager: Context<'company'>,
-): Promise<CallReply<typeof assignmentCalls.vacancies>> {
-  const items = await manager.db
-    .selectFrom(bookedBeds(manager, manager.caller.companyId).as('beds'))
-    .select(['propertyId as id', 'propertyName as name', 'gender'])
-    .select(countWhere().as('freeBeds'))
-    .where(isFillable)
-    .groupBy(['propertyId', 'propertyName', 'gender'])
-    .orderBy('propertyId')
-    .execute();
-  return { items, next: null };
+/** Beds that are being given back are not filled. */
+export async function listVacancies({
+  db,
+  caller,
+}: Context<'company'>): Promise<CallReply<typeof assignmentCalls.vacancies>> {
+  const contracts = activeContracts(caller.companyId);
+  const { rows } = await sql<CallReply<typeof assignmentCalls.vacancies>['items'][number]>`
+    select id, name, gender_designation as gender, vacant.free_beds
+    from properties join (
+      select property_id, count(*)::int as free_beds from contract_beds
+      where contract_id = any(array(${contracts})) and released_at is null
+        and leaves_on is null and ${isEmptyIn(contracts)}
+      group by property_id
+    ) vacant on property_id = id
+    order by id`.execute(db);
+  return { items: rows, next: null };
 }

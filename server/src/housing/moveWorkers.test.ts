@@ -150,6 +150,36 @@ test('the bed picker pages through free beds, and finds a colleague by name', as
   expect((await find('nobody')).items).toEqual([]);
 });
 
+test('the bed picker offers the same property first, and finds a room or a property', async () => {
+  const annex = await liveProperty(server, { name: 'Annex', rooms: [1, 1] });
+  await activeContract(server, company, { propertyId: annex, bedCount: 2 });
+  const { ali } = await twoOfFour();
+  const find = async (search: string) =>
+    (await company.call(bedChoices, { id: ali, search })).items.map(
+      (bed) => `${bed.propertyName} ${bed.roomLabel}`,
+    );
+  const home = ['Test Residence 102', 'Test Residence 102'];
+  expect(await find('')).toEqual([...home, 'Annex 101', 'Annex 102']);
+  expect(await find('١٠٢')).toEqual([...home, 'Annex 102']);
+  expect(await find('annex')).toEqual(['Annex 101', 'Annex 102']);
+  expect((await company.call(assignmentCalls.vacancies)).items).toMatchObject([
+    { name: 'Annex', freeBeds: 2 },
+    { name: 'Test Residence', freeBeds: 2 },
+  ]);
+});
+
+test('the database itself refuses a second open assignment for a bed or a worker', async () => {
+  const { ali, omar } = await twoOfFour();
+  const { db } = server.work();
+  const omars = db.updateTable('assignments').where('workerId', '=', omar);
+  await expect(omars.set({ bedId: await bedOf(ali) }).execute()).rejects.toMatchObject({
+    constraint: 'one_assignment_per_bed',
+  });
+  await expect(omars.set({ workerId: ali }).execute()).rejects.toMatchObject({
+    constraint: 'one_assignment_per_worker',
+  });
+});
+
 test('marking as left frees the bed, checks out and archives', async () => {
   const { ali } = await twoOfFour();
   const bedId = await bedOf(ali);

@@ -2,6 +2,7 @@ import {
   labelOrder,
   MAX_PROPERTY_ROOMS,
   roomsOf,
+  searchLabelOf,
   type Id,
   type PropertyFields,
   type RoomGroup,
@@ -35,12 +36,23 @@ function planRooms(groups: readonly RoomGroup[]): RoomPlan[] {
 
 async function insertRooms({ db }: Work, propertyId: Id, groups: RoomGroup[]): Promise<void> {
   const rooms = tableOf(
-    planRooms(groups).map((room, index) => ({ ...room, propertyId, position: index + 1 })),
-    { propertyId: 'bigint', label: 'text', position: 'integer', bedCount: 'integer' },
+    planRooms(groups).map((room, index) => ({
+      ...room,
+      propertyId,
+      searchLabel: searchLabelOf(room.label),
+      position: index + 1,
+    })),
+    {
+      propertyId: 'bigint',
+      label: 'text',
+      searchLabel: 'text',
+      position: 'integer',
+      bedCount: 'integer',
+    },
   );
   await sql`
     with added as (
-      insert into rooms (property_id, label, position, bed_count) ${rooms} returning *
+      insert into rooms (property_id, label, search_label, position, bed_count) ${rooms} returning *
     )
     insert into beds (room_id, property_id, label, position)
     select added.id, property_id, 'B-' || place, place

@@ -60,9 +60,6 @@ export async function createService(options: ServiceOptions): Promise<Service> {
 
   const routes = [...serviceRoutes(sampleData), ...allRoutes];
   const http = await createHttpApp({ ...options, routes, gate: { begin, identify } });
-  http.addHook('onResponse', async ({ method }) => {
-    if (method !== 'GET') await database.afterWrite?.();
-  });
   http.addHook('onClose', courier.deliver);
   return { http, routes, courier, sweep, work };
 }

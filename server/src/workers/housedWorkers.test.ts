@@ -32,8 +32,8 @@ beforeEach(async () => {
     insert into properties (owner_id, name, city, district, address, lat, lon, licence_no,
       licence_expiry, status, amenities, gender_designation, created_at)
     values (${userId}, 'Sulay', 'riyadh', '', '', 24, 46, '1', '2030-01-01', 'live', '{}', 'male', '${now}');
-    insert into rooms (property_id, label, position, bed_count)
-    select id, 'B-' || n, n, 1 from properties, unnest(array[1, 2, 12, 30]) n;
+    insert into rooms (property_id, label, search_label, position, bed_count)
+    select id, 'B-' || n, 'b' || n, n, 1 from properties, unnest(array[1, 2, 12, 30]) n;
     insert into beds (room_id, property_id, label, position) select id, property_id, 'A', 1 from rooms;
     insert into contracts (company_id, property_id, status, bed_count, start_date, end_date, requested_at)
     select ${companyId}, id, 'active', 4, '2027-07-01', '2027-12-31', '${now}' from properties;

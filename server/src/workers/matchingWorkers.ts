@@ -1,7 +1,7 @@
-import { type Id, searchForm, tidyCode, type WorkerFilter } from '@housing/domain';
+import { type Id, searchLabelOf, tidyCode, type WorkerFilter } from '@housing/domain';
 import { type RawBuilder, type SelectQueryBuilder, sql } from 'kysely';
 import type { Context } from '../platform/context';
-import { anyId } from '../platform/database/expressions';
+import { anyId, isAmong } from '../platform/database/expressions';
 import type { Tables } from '../platform/database/tables';
 import { searchNameOf } from './storeWorkers';
 import { companyInScope, isOpenAssignmentOf, PRESENCE_OF_STATUS } from './workerQueries';
@@ -12,41 +12,36 @@ type Condition = RawBuilder<boolean>;
 /** Fewer digits than this would match a good share of all ID and phone numbers. */
 const MIN_DIGITS = 4;
 
-/** `is true` keeps the list a hash that is built once; a join can turn quadratic before ANALYZE. */
 function hasBed(companyId: Id, condition: Condition = sql`true`): Condition {
-  return sql`(workers.id in (
-    select worker_id from assignments where ${isOpenAssignmentOf(companyId)} and ${condition}
-  )) is true`;
+  const housed = sql<Id>`
+    select worker_id from assignments where ${isOpenAssignmentOf(companyId)} and ${condition}`;
+  return isAmong('workers.id', housed);
+}
+
+/** For a row of `workers`: the name holds every word of the search, in any order. */
+export function isNamed(search: string): Condition {
+  const words = searchNameOf(search).split(' ');
+  return sql`(${sql.join(
+    words.map((word) => sql`strpos(search_name, ${word}) > 0`),
+    sql` and `,
+  )})`;
 }
 
 /** The rooms with exactly this label or, where there are none, those whose label holds it. */
 async function roomsLabelled({ db }: Viewer, companyId: Id, search: string): Promise<Id[]> {
-  const wanted = tidyCode(searchForm(search));
-  const rooms = await db
-    .selectFrom('rooms')
-    .select(['id', 'label'])
-    .where(
-      'propertyId',
-      '=',
-      sql<Id>`any(array(
+  const wanted = searchLabelOf(search);
+  const { rows } = await sql<{ id: Id; isExact: boolean }>`
+    select id, search_label = ${wanted} as is_exact from rooms
+    where strpos(search_label, ${wanted}) > 0 and property_id = any(array(
       select property_id from contracts where company_id = ${companyId} and is_active
-    ))`,
-    )
-    .execute();
-  const labelled = rooms.map(({ id, label }) => ({ id, key: tidyCode(searchForm(label)) }));
-  const exact = labelled.filter(({ key }) => key === wanted);
-  const partly = /\d/.test(wanted) ? labelled.filter(({ key }) => key.includes(wanted)) : [];
-  return (exact.length > 0 ? exact : partly).map(({ id }) => id);
+    ))`.execute(db);
+  const exact = rows.filter(({ isExact }) => isExact);
+  // Letters alone are part of too many labels, and are more likely part of a name.
+  return (exact.length === 0 && /\d/.test(wanted) ? rows : exact).map(({ id }) => id);
 }
 
 async function matchesSearch(viewer: Viewer, companyId: Id, search: string): Promise<Condition> {
-  const words = searchNameOf(search).split(' ');
-  const ways = [
-    sql.join(
-      words.map((word) => sql`strpos(search_name, ${word}) > 0`),
-      sql` and `,
-    ),
-  ];
+  const ways = [isNamed(search)];
 
   const digits = tidyCode(search).replace(/[+()]/g, '');
   if (/^\d+$/.test(digits) && digits.length >= MIN_DIGITS) {

@@ -1,6 +1,7 @@
 import {
   assignmentCalls,
   bedMapCalls,
+  bedStatusSchema,
   contractCalls,
   dashboardCalls,
   occupancyCalls,
@@ -74,6 +75,18 @@ describe('the map', () => {
       held: 0,
       outOfService: 0,
     });
+
+    for (const viewer of [staff, company, neighbour]) {
+      const all = await rooms(viewer);
+      const counts = await viewer.call(bedMapCalls.countBeds, { id: propertyId });
+      for (const status of bedStatusSchema.options) {
+        const shown = all.flatMap(({ statuses }) => statuses).filter((it) => it === status);
+        expect(counts[status], status).toBe(shown.length);
+        expect(await rooms(viewer, { status }), status).toEqual(
+          all.filter(({ statuses }) => statuses.includes(status)),
+        );
+      }
+    }
   });
 
   test('a company with no bed there finds neither the property nor its rooms', async () => {

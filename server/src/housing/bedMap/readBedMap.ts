@@ -1,6 +1,6 @@
 import {
   bedStatusSchema,
-  latinDigits,
+  searchLabelOf,
   type bedMapCalls,
   type BedStatus,
   type CallReply,
@@ -13,11 +13,11 @@ import {
 } from '@housing/domain';
 import { sql, type SelectQueryBuilder } from 'kysely';
 import { z } from 'zod';
-import { countWhere } from '../../platform/database/expressions';
+import { isAmong } from '../../platform/database/expressions';
 import { readCursor, toPage } from '../../platform/database/paging';
 import type { Tables } from '../../platform/database/tables';
 import { notFound } from '../../platform/refusal';
-import { visibleBeds, type Viewer } from './visibleBeds';
+import { bedsByStatus, visibleBeds, type Viewer } from './visibleBeds';
 
 function mappedProperties({
   db,
@@ -57,10 +57,11 @@ export async function countBeds(
   { id }: { id: Id },
 ): Promise<Record<BedStatus, number>> {
   await requireMapped(viewer, id);
-  return viewer.db
-    .selectFrom(visibleBeds(viewer, sql`beds.property_id = ${id}`).as('beds'))
-    .select(bedStatusSchema.options.map((status) => countWhere(sql`status = ${status}`).as(status)))
-    .executeTakeFirstOrThrow();
+  const beds = bedsByStatus(viewer, id);
+  const counts = bedStatusSchema.options.map((status) =>
+    sql<number>`(select count(*)::int from (${beds[status]}) beds)`.as(status),
+  );
+  return viewer.db.selectNoFrom(counts).executeTakeFirstOrThrow();
 }
 
 export async function listRooms(
@@ -69,18 +70,22 @@ export async function listRooms(
 ): Promise<Page<MapRoom>> {
   const { id, status, search = '', limit } = input;
   await requireMapped(viewer, id);
+  const hasStatus = status
+    ? sql`(select bool_or(${isAmong('beds.id', bedsByStatus(viewer, id)[status])})
+        from beds where room_id = rooms.id)`
+    : sql`true`;
   const { rows } = await sql<MapRoom & { position: number }>`
     select rooms.id, label, position, bed_count, statuses
     from (
       select * from rooms
       where property_id = ${id} and position > ${readCursor(input, z.int32()) ?? -1}
-        and strpos(lower(label), lower(${latinDigits(search)})) > 0
+        and strpos(search_label, ${searchLabelOf(search)}) > 0 and ${hasStatus}
       order by position offset 0
     ) rooms, lateral (
       select array_agg(status order by position) as statuses
       from ${visibleBeds(viewer, sql`beds.room_id = rooms.id`)} beds
     ) shown
-    where ${status ? sql`${status} = any(statuses)` : sql`statuses is not null`}
+    where statuses is not null
     order by position limit ${limit + 1}
   `.execute(viewer.db);
   return toPage(rows, input, ({ position }) => position);

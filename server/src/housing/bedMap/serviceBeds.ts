@@ -7,10 +7,10 @@ import type { Context } from '../../platform/context';
 import { once } from '../../platform/idempotency';
 import { notFound, refuse } from '../../platform/refusal';
 import { lockProperties } from '../../properties/lockProperties';
-import { bookedBeds } from '../bookedBeds';
+import { findBookedBeds } from '../bookedBeds';
 import { findLodgers } from '../lodgers';
 import { placeWorkers } from '../placeWorkers';
-import { visibleBeds, type VisibleBed } from './visibleBeds';
+import { bedsByStatus, visibleBeds, type VisibleBed } from './visibleBeds';
 
 type Staff = Context<'staff'>;
 
@@ -51,10 +51,10 @@ export async function restoreBed(staff: Staff, { id }: { id: Id }): Promise<void
 /** A free bed in the same room if there is one, otherwise in the nearest. */
 function nearestFreeBed(staff: Staff, { propertyId, roomId }: Bed): Promise<BedPlace> {
   return staff.db
-    .selectFrom(visibleBeds(staff, sql`beds.property_id = ${propertyId}`).as('bed'))
+    .selectFrom('beds as bed')
     .innerJoin('rooms', 'rooms.id', 'bed.roomId')
     .select(['bed.id', 'bed.label', 'bed.roomId', 'rooms.label as roomLabel'])
-    .where('bed.status', '=', 'free')
+    .where('bed.id', '=', sql<Id>`any(array(${bedsByStatus(staff, propertyId).free}))`)
     .orderBy(sql`abs(rooms.position - (select position from rooms where id = ${roomId}))`)
     .orderBy('rooms.position')
     .orderBy('bed.position')
@@ -84,13 +84,10 @@ async function exchangeInContract(
 }
 
 async function moveWorker(staff: Staff, companyId: Id, workerId: Id, bedId: Id): Promise<void> {
-  const bed = await staff.db
-    .selectFrom(bookedBeds(staff, companyId).as('beds'))
-    .selectAll()
-    .where('id', '=', bedId)
-    .executeTakeFirstOrThrow();
-  const workers = await findLodgers(staff, companyId, [workerId]);
-  await placeWorkers(staff, companyId, new Map(workers.map((worker) => [worker, bed])));
+  const [bed] = await findBookedBeds(staff, companyId, [bedId]);
+  const [worker] = await findLodgers(staff, companyId, [workerId]);
+  if (!bed || !worker) throw notFound();
+  await placeWorkers(staff, companyId, new Map([[worker, bed]]));
 }
 
 export async function replaceBed(outer: Staff, { id }: { id: Id }): Promise<BedPlace> {

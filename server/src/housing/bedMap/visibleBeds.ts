@@ -1,6 +1,8 @@
 import type { BedStatus, Day, Id } from '@housing/domain';
 import { sql, type RawBuilder } from 'kysely';
 import type { Context } from '../../platform/context';
+import { type IdSet, isAmong } from '../../platform/database/expressions';
+import { assignedBedsOf, bedsOf, isEmptyIn } from '../bedSets';
 
 export type Viewer = Context<'company' | 'staff'>;
 
@@ -50,4 +52,25 @@ export function visibleBeds(
     ) stay on true
     where ${condition} and ${isCompany ? sql`contract.company_id = ${caller.companyId}` : sql`true`}
   )`;
+}
+
+/** The same statuses as sets, to count or search a whole property without a lookup for each bed. */
+export function bedsByStatus({ caller }: Viewer, propertyId: Id): Record<BedStatus, IdSet> {
+  const isCompany = caller.role === 'company';
+  const contracts = sql`select id from contracts
+    where property_id = ${propertyId} and ${isCompany ? sql`company_id = ${caller.companyId}` : sql`true`}`;
+  const active = sql<Id>`${contracts} and is_active`;
+  const empty = bedsOf(active, isEmptyIn(active));
+  const none = sql<Id>`select 0::bigint where false`;
+  const beds = sql`select id from beds where property_id = ${propertyId}`;
+  const isTaken = isAmong('id', bedsOf(sql`${contracts} and (is_active or status = 'requested')`));
+  return {
+    occupied: assignedBedsOf(active, sql`presence = 'in'`),
+    notArrived: assignedBedsOf(active, sql`presence = 'expected'`),
+    onLeave: assignedBedsOf(active, sql`presence = 'away'`),
+    held: bedsOf(sql`${contracts} and status = 'requested'`),
+    booked: isCompany ? none : empty,
+    free: isCompany ? empty : sql`${beds} and not out_of_service and not ${isTaken}`,
+    outOfService: isCompany ? none : sql`${beds} and out_of_service`,
+  };
 }

@@ -10,8 +10,6 @@ export interface Database {
   statementCount: () => number;
   /** Does for the embedded database what a server does by itself. */
   upkeep?: () => Promise<void>;
-  /** The part of upkeep that cannot wait: it is cheap, and runs after every write. */
-  afterWrite?: () => Promise<unknown>;
   close: () => Promise<void>;
 }
 

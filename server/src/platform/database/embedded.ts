@@ -58,15 +58,6 @@ function requireOwnMajor(folder: string): void {
   );
 }
 
-/** Planned on figures from before a large import, a query can take seconds in place of milliseconds. */
-const ANALYZE_GROWN_TABLES = `do $$ declare grown regclass; begin
-  set local default_statistics_target = 10;
-  for grown in select oid from pg_class
-    where relkind = 'r' and relnamespace = current_schema::regnamespace
-      and pg_relation_size(oid) / 8192 > relpages * 1.02 + 4
-  loop execute format('analyze %s', grown); end loop;
-end $$`;
-
 export async function openEmbedded(folder: string): Promise<Database> {
   requireOwnMajor(folder);
   const lock = lockFolder(folder);
@@ -78,11 +69,7 @@ export async function openEmbedded(folder: string): Promise<Database> {
     ],
   });
   const database = connectTo(engine);
-  return {
-    ...database,
-    afterWrite: () => database.pool.query(ANALYZE_GROWN_TABLES),
-    close: () => database.close().finally(() => fs.closeSync(lock)),
-  };
+  return { ...database, close: () => database.close().finally(() => fs.closeSync(lock)) };
 }
 
 export async function openInMemory(): Promise<Database> {

@@ -11,6 +11,14 @@ export function anyId(ids: readonly Id[]): RawBuilder<Id> {
   return sql`any(${ids}::bigint[])`;
 }
 
+/** A query that gives ids. */
+export type IdSet = RawBuilder<Id>;
+
+/** `is true` keeps the set a hash that is built once; a join can turn quadratic before ANALYZE. */
+export function isAmong(column: string, ids: IdSet): RawBuilder<boolean> {
+  return sql`((${sql.ref(column)} in (${ids})) is true)`;
+}
+
 type SqlType = 'bigint' | 'integer' | 'text' | 'boolean' | 'date' | 'timestamptz' | 'jsonb';
 
 /**

@@ -35,6 +35,7 @@ export interface PropertyTables {
     id: GeneratedAlways<Id>;
     propertyId: Id;
     label: string;
+    searchLabel: string;
     position: number;
     bedCount: number;
   };

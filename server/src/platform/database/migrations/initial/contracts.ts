@@ -20,7 +20,7 @@ create table contracts (
   unique (id, company_id, property_id)
 );
 create index contracts_company on contracts (company_id, id);
-create index contracts_property on contracts (property_id) where is_active;
+create index contracts_property on contracts (property_id);
 create index contracts_held on contracts (requested_at) where status = 'requested';
 create index contracts_last_day on contracts (last_day) where is_active;
 

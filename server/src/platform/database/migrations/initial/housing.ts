@@ -19,8 +19,11 @@ create table assignments (
     references contracts (id, company_id, property_id),
   foreign key (contract_id, bed_id) references contract_beds
 );
-create unique index one_assignment_per_bed on assignments (bed_id) where ended_at is null;
-create unique index one_assignment_per_worker on assignments (worker_id) where ended_at is null;
-create index assignments_open on assignments (contract_id) where ended_at is null;
-create index assignments_history on assignments (worker_id, id);
+-- Open rows collide on their nulls, and ended ones differ by id. Partial indexes would say the same,
+-- but once they have looked empty the planner scans a whole one for each bed or worker it looks up.
+create unique index one_assignment_per_bed
+  on assignments (bed_id, ended_at, (case when ended_at is not null then id end)) nulls not distinct;
+create unique index one_assignment_per_worker
+  on assignments (worker_id, ended_at, (case when ended_at is not null then id end)) nulls not distinct;
+create index assignments_contract on assignments (contract_id, ended_at);
 `;

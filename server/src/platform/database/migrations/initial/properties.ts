@@ -30,6 +30,7 @@ create table rooms (
   id bigint generated always as identity primary key,
   property_id bigint not null references properties,
   label text not null,
+  search_label text not null,
   -- The room's place in its property when sorted by label.
   position integer not null,
   bed_count integer not null check (bed_count between 1 and 12),
@@ -38,6 +39,7 @@ create table rooms (
   unique (id, property_id)
 );
 
+-- A property's beds are made together in the order of their rooms, so their ids sort by place.
 create table beds (
   id bigint generated always as identity primary key,
   room_id bigint not null,

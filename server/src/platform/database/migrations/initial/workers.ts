@@ -13,7 +13,8 @@ create table workers (
   crew text,
   created_at timestamptz(3) not null,
   archived_at timestamptz(3),
-  unique (company_id, id_number),
+  -- In this order, so that the planner cannot prefer it to workers_by_name for a company's list.
+  unique (id_number, company_id),
   unique (id, company_id)
 );
 create unique index workers_user on workers (user_id) where user_id is not null;
