@@ -2,7 +2,8 @@ import { catalogue } from '../common/language';
 
 export const propertyMessages = catalogue(
   {
-    photoUnreadable: 'Choose a JPEG, PNG or WebP photo of up to 50 megapixels.',
+    photoUnreadable: 'Choose a JPEG, PNG or WebP photo.',
+    photoTooLarge: 'Choose a photo of up to {{limit}} megapixels.',
     propertyPhotosFull: 'The limit of photos is {{limit}}. Remove one first.',
     pinOutsideKingdom: 'Place the pin inside Saudi Arabia.',
     amountInvalid: 'Enter an amount in riyals, such as 500 or 433.33.',
@@ -13,6 +14,7 @@ export const propertyMessages = catalogue(
     propertyNotPublished: 'Only the licence of a published property can be renewed.',
     propertyNeedsPrice: 'Set a price that applies today before publishing.',
     priceInPast: 'A price can start today or later.',
+    priceAlreadyApplies: 'Only a price that has not started can be removed.',
     licenceExpiryPassed: 'This licence has expired. Its expiry date must be after today.',
     licenceNotExtended: 'The new expiry must be after the current one, {{expiry, day}}.',
     ratingNeedsStay: 'You can rate your unit once your stay there has started.',
@@ -27,7 +29,8 @@ export const propertyMessages = catalogue(
     propertySuspendedForLicence: '{{property, name}} is suspended because its licence expired.',
   },
   {
-    photoUnreadable: 'اختر صورة بصيغة JPEG أو PNG أو WebP لا تتجاوز 50 ميغابكسل.',
+    photoUnreadable: 'اختر صورة بصيغة JPEG أو PNG أو WebP.',
+    photoTooLarge: 'اختر صورة لا تتجاوز {{limit}} ميغابكسل.',
     propertyPhotosFull: 'الحد الأقصى للصور {{limit}}. احذف صورة أولًا.',
     pinOutsideKingdom: 'ضع الدبوس داخل المملكة.',
     amountInvalid: 'أدخل مبلغًا بالريال، مثل 500 أو 433.33.',
@@ -38,6 +41,7 @@ export const propertyMessages = catalogue(
     propertyNotPublished: 'تجديد الترخيص متاح للسكن المنشور فقط.',
     propertyNeedsPrice: 'حدّد سعرًا يسري اليوم قبل النشر.',
     priceInPast: 'يبدأ سريان السعر اليوم أو بعده.',
+    priceAlreadyApplies: 'لا يمكن إزالة سعر بدأ سريانه.',
     licenceExpiryPassed: 'هذا الترخيص منتهٍ. يجب أن يكون تاريخ انتهائه بعد اليوم.',
     licenceNotExtended: 'يجب أن يكون تاريخ الانتهاء الجديد بعد الحالي، {{expiry, day}}.',
     ratingNeedsStay: 'يمكنك تقييم السكن بعد أن تبدأ إقامتك فيه.',

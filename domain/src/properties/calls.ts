@@ -159,4 +159,12 @@ export const propertyCalls = {
     input: newPriceSchema,
     reply: emptySchema,
   }),
+  removePrice: call({
+    method: 'POST',
+    path: '/properties/:id/price/remove',
+    summary: 'Remove a price that has not started',
+    roles: ['staff'],
+    input: newPriceSchema.pick({ effectiveFrom: true }),
+    reply: emptySchema,
+  }),
 };

@@ -15,6 +15,7 @@ import { messageCode } from '../messages';
 
 export const MAX_PROPERTY_ROOMS = 2000;
 export const MAX_PROPERTY_PHOTOS = 10;
+export const MAX_PHOTO_MEGAPIXELS = 50;
 export const MAX_FEES = 10;
 const MAX_RIYALS = 100_000;
 

@@ -1,6 +1,16 @@
 import { daysBetween, type Day } from '../common';
+import type { PropertyStatus } from './schemas';
 
 export const LICENCE_WARNING_DAYS = 30;
+
+export function isEditable(status: PropertyStatus): boolean {
+  return status === 'draft' || status === 'rejected';
+}
+
+/** Only a published property can have had a booking. */
+export function isPublished(status: PropertyStatus): boolean {
+  return status === 'live' || status === 'suspended';
+}
 
 export type LicenceState = 'valid' | 'expiring' | 'expired';
 

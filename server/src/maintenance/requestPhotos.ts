@@ -1,7 +1,7 @@
 import type { requestCalls } from '@housing/domain';
 import { discardFiles } from '../platform/files';
 import type { Download, InputOf } from '../platform/http/route';
-import { photoDownload, storePhoto } from '../platform/photos';
+import { photoDownload, resizePhoto, storePhoto } from '../platform/photos';
 import { notFound } from '../platform/refusal';
 import { visibleTo, type Reporter } from './scope';
 
@@ -17,7 +17,7 @@ export async function addRequestPhoto(
     .where('id', '=', id)
     .where('raisedBy', '=', caller.userId)
     .executeTakeFirstOrThrow(notFound);
-  const stored = await storePhoto(context, file.bytes);
+  const stored = await storePhoto(context, await resizePhoto(file.bytes));
   const added = await db
     .insertInto('requestPhotos')
     .values({ ...stored, requestId: id, position })

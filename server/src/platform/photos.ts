@@ -1,6 +1,7 @@
+import { MAX_PHOTO_MEGAPIXELS } from '@housing/domain';
 import sharp from 'sharp';
 import type { Work } from './context';
-import { readStoredFile, storeFile } from './files';
+import { discardFiles, readStoredFile, storeFile } from './files';
 import type { Download } from './http/route';
 import { refuse } from './refusal';
 
@@ -9,11 +10,16 @@ export interface StoredPhoto {
   thumbnailKey: string;
 }
 
+interface ResizedPhoto {
+  full: Buffer;
+  thumbnail: Buffer;
+}
+
 /** Checked first, so that an upload never reaches sharp's other decoders, such as SVG's. */
 const JPEG_PNG_OR_WEBP = /^(ffd8ff|89504e47|52494646.{8}57454250)/;
 
 function shrink(bytes: Buffer, pixels: number): Promise<Buffer> {
-  return sharp(bytes, { limitInputPixels: 51_000_000 })
+  return sharp(bytes)
     .rotate()
     .resize(pixels, pixels, { fit: 'inside', withoutEnlargement: true })
     .flatten({ background: 'white' })
@@ -21,13 +27,36 @@ function shrink(bytes: Buffer, pixels: number): Promise<Buffer> {
     .toBuffer();
 }
 
-/** Stores an upload as an upright JPEG without its metadata, with a thumbnail. */
-export async function storePhoto(work: Work, bytes: Buffer): Promise<StoredPhoto> {
-  const unreadable = refuse('photoUnreadable', { field: 'file' });
-  if (!JPEG_PNG_OR_WEBP.test(bytes.toString('hex', 0, 12))) throw unreadable;
-  const photo = await shrink(bytes, 1600).catch(() => Promise.reject(unreadable));
-  const thumbnail = await shrink(photo, 480);
-  return { fileKey: await storeFile(work, photo), thumbnailKey: await storeFile(work, thumbnail) };
+function unreadable(): never {
+  throw refuse('photoUnreadable', { field: 'file' });
+}
+
+/** Upright JPEGs without the upload's metadata. It is slow, so call it outside any transaction. */
+export async function resizePhoto(bytes: Buffer): Promise<ResizedPhoto> {
+  if (!JPEG_PNG_OR_WEBP.test(bytes.toString('hex', 0, 12))) unreadable();
+  const { width, height } = await sharp(bytes, { limitInputPixels: false })
+    .metadata()
+    .catch(unreadable);
+  // Rounded down, since a "50-megapixel" camera gives a little more.
+  if (Math.floor((width * height) / 1e6) > MAX_PHOTO_MEGAPIXELS) {
+    throw refuse('photoTooLarge', { field: 'file', values: { limit: MAX_PHOTO_MEGAPIXELS } });
+  }
+  const full = await shrink(bytes, 1600).catch(unreadable);
+  return { full, thumbnail: await shrink(full, 480) };
+}
+
+export async function storePhoto(work: Work, photo: ResizedPhoto): Promise<StoredPhoto> {
+  return {
+    fileKey: await storeFile(work, photo.full),
+    thumbnailKey: await storeFile(work, photo.thumbnail),
+  };
+}
+
+export function discardPhotos(work: Work, photos: readonly StoredPhoto[]): Promise<void> {
+  return discardFiles(
+    work,
+    photos.flatMap(({ fileKey, thumbnailKey }) => [fileKey, thumbnailKey]),
+  );
 }
 
 export async function photoDownload(

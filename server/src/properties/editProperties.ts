@@ -1,4 +1,5 @@
 import {
+  isEditable,
   labelOrder,
   MAX_PROPERTY_ROOMS,
   roomsOf,
@@ -10,7 +11,7 @@ import {
 } from '@housing/domain';
 import { sql } from 'kysely';
 import type { Context, Work } from '../platform/context';
-import { tableOf } from '../platform/database/expressions';
+import { anyId, tableOf } from '../platform/database/expressions';
 import { once } from '../platform/idempotency';
 import { refuse } from '../platform/refusal';
 import { findProperty, type StoredProperty } from './access';
@@ -61,6 +62,11 @@ async function insertRooms({ db }: Work, propertyId: Id, groups: RoomGroup[]): P
   `.execute(db);
 }
 
+export async function deleteRooms({ db }: Work, propertyIds: readonly Id[]): Promise<void> {
+  await db.deleteFrom('beds').where('propertyId', '=', anyId(propertyIds)).execute();
+  await db.deleteFrom('rooms').where('propertyId', '=', anyId(propertyIds)).execute();
+}
+
 export function addProperty(
   context: Context<'owner'>,
   { roomGroups, ...details }: PropertyFields,
@@ -78,7 +84,7 @@ export function addProperty(
 
 export async function lockEditable(owner: Context<'owner'>, id: Id): Promise<StoredProperty> {
   const property = await findProperty(owner, id, { lock: true });
-  if (!['draft', 'rejected'].includes(property.status)) throw refuse('propertyNotEditable');
+  if (!isEditable(property.status)) throw refuse('propertyNotEditable');
   return property;
 }
 
@@ -89,8 +95,7 @@ export async function editProperty(
 ): Promise<{ id: Id }> {
   await lockEditable(owner, id);
   await owner.db.updateTable('properties').set(details).where('id', '=', id).execute();
-  await owner.db.deleteFrom('beds').where('propertyId', '=', id).execute();
-  await owner.db.deleteFrom('rooms').where('propertyId', '=', id).execute();
+  await deleteRooms(owner, [id]);
   await insertRooms(owner, id, roomGroups);
   return { id };
 }

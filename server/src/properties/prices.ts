@@ -51,3 +51,15 @@ export async function setPrice(
     .onConflict((conflict) => conflict.columns(['propertyId', 'effectiveFrom']).doUpdateSet(price))
     .execute();
 }
+
+export async function removePrice(
+  staff: Context<'staff'>,
+  { id, effectiveFrom }: CheckedInput<typeof propertyCalls.removePrice>,
+): Promise<void> {
+  await findProperty(staff, id, { lock: true });
+  if (effectiveFrom <= staff.today) throw refuse('priceAlreadyApplies');
+  await staff.db
+    .deleteFrom('prices')
+    .where((eb) => eb.and({ propertyId: id, effectiveFrom }))
+    .execute();
+}

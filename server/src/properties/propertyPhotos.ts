@@ -1,9 +1,8 @@
 import { MAX_PROPERTY_PHOTOS, type Id } from '@housing/domain';
 import type { Context, Work } from '../platform/context';
-import { discardFiles } from '../platform/files';
 import type { Download } from '../platform/http/route';
 import { once } from '../platform/idempotency';
-import { photoDownload, storePhoto } from '../platform/photos';
+import { discardPhotos, photoDownload, resizePhoto, storePhoto } from '../platform/photos';
 import { notFound, refuse } from '../platform/refusal';
 import { findProperty, isVisibleTo, type Viewer } from './access';
 
@@ -17,20 +16,22 @@ export async function photoIdsOf({ db }: Work, propertyId: Id): Promise<Id[]> {
   return photos.map(({ id }) => id);
 }
 
-export function addPropertyPhoto(
+export async function addPropertyPhoto(
   context: Context<'owner' | 'staff'>,
   { id, file }: { id: Id; file: { bytes: Buffer } },
 ): Promise<{ id: Id }> {
+  await findProperty(context, id);
+  const resized = await resizePhoto(file.bytes);
   return once(context, async (editor) => {
-    // Resized before the lock, which bookings wait for. A refusal removes the files again.
-    const photo = await storePhoto(editor, file.bytes);
+    // Written before the lock, which bookings wait for. A refusal removes the files again.
+    const photo = await storePhoto(editor, resized);
     await findProperty(editor, id, { lock: true });
     if ((await photoIdsOf(editor, id)).length >= MAX_PROPERTY_PHOTOS) {
       throw refuse('propertyPhotosFull', { field: 'file', values: { limit: MAX_PROPERTY_PHOTOS } });
     }
     return editor.db
       .insertInto('propertyPhotos')
-      .values({ propertyId: id, ...photo })
+      .values({ propertyId: id, addedBy: editor.caller.userId, ...photo })
       .returning('id')
       .executeTakeFirstOrThrow();
   });
@@ -46,7 +47,7 @@ export async function removePropertyPhoto(
     .where((eb) => eb.and({ id: photoId, propertyId: id }))
     .returning(['fileKey', 'thumbnailKey'])
     .executeTakeFirstOrThrow(notFound);
-  await discardFiles(editor, Object.values(photo));
+  await discardPhotos(editor, [photo]);
 }
 
 export async function showPropertyPhoto(

@@ -1,5 +1,11 @@
 import fs from 'node:fs/promises';
-import { contractCalls, noticeCalls, propertyCalls, unitCalls } from '@housing/domain';
+import {
+  contractCalls,
+  noticeCalls,
+  propertyCalls,
+  requestCalls,
+  unitCalls,
+} from '@housing/domain';
 import sharp from 'sharp';
 import { expect, test } from 'vitest';
 import { newCompany, newOwner, newStaff } from '../testing/accounts';
@@ -88,6 +94,10 @@ test('a photo is shrunk and stripped, kept from others while a draft, and remove
     'photoUnreadable',
   );
 
+  const huge = sharp({ create: { width: 8000, height: 6400, channels: 3, background: 'red' } });
+  const file = { name: 'a.jpg', bytes: await huge.jpeg({ optimiseCoding: false }).toBuffer() };
+  expect((await owner.refusal(propertyCalls.addPhoto, { id }, { file })).message).toContain('50');
+
   const bytes = await sharp({
     create: { width: 2000, height: 1000, channels: 3, background: 'red' },
   })
@@ -136,7 +146,13 @@ test('a licence warns once, suspends on its day, and an accepted renewal restore
     freeBeds: 6,
   });
   expect((await company.call(contractCalls.show, { id: request.id })).status).toBe('rejected');
-  expect((await company.call(contractCalls.show, { id: contractId })).status).toBe('active');
+  expect(await company.call(contractCalls.show, { id: contractId })).toMatchObject({
+    status: 'active',
+    endDate: '2027-09-30',
+  });
+
+  const fault = { propertyId: id, category: 'ac', description: 'The hall is warm' } as const;
+  expect((await company.call(requestCalls.create, fault)).status).toBe('open');
 
   const licence = { licenceNo: '1449-101', licenceExpiry: '2028-08-20' };
   await owner.call(propertyCalls.renewLicence, { id, ...licence });

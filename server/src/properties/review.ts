@@ -1,4 +1,11 @@
-import type { CheckedInput, Day, Id, MessageCode, propertyCalls } from '@housing/domain';
+import {
+  isPublished,
+  type CheckedInput,
+  type Day,
+  type Id,
+  type MessageCode,
+  type propertyCalls,
+} from '@housing/domain';
 import type { Updateable } from 'kysely';
 import { notify, type Audience, type NewNotice } from '../notices/notify';
 import type { Context, Work } from '../platform/context';
@@ -55,7 +62,7 @@ export async function renewLicence(
 ): Promise<void> {
   await once(context, async (owner) => {
     const property = await findProperty(owner, id, { lock: true });
-    if (!['live', 'suspended'].includes(property.status)) throw refuse('propertyNotPublished');
+    if (!isPublished(property.status)) throw refuse('propertyNotPublished');
     requireUnexpired(owner, licenceExpiry);
     if (licenceExpiry <= property.licenceExpiry) {
       const values = { expiry: property.licenceExpiry };

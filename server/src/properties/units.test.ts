@@ -75,6 +75,21 @@ test('a new price is announced, then applies from its day, and cannot be back-da
   expect((await staff.call(unitCalls.list)).items).toMatchObject([{ perBedHalalas: 59_000 }]);
 });
 
+test('a price can be removed until its first day', async () => {
+  const staff = await newStaff(server);
+  const id = await liveProperty(server);
+  for (const effectiveFrom of ['2027-07-02', '2027-08-01']) {
+    await staff.call(propertyCalls.setPrice, { id, effectiveFrom, bedRateHalalas: 100, fees: [] });
+  }
+  await staff.call(propertyCalls.removePrice, { id, effectiveFrom: '2027-07-02' });
+  const today = { id, effectiveFrom: '2027-07-01' };
+  expect((await staff.refusal(propertyCalls.removePrice, today)).code).toBe('priceAlreadyApplies');
+  expect(await staff.call(unitCalls.show, { id })).toMatchObject({
+    price: { perBedHalalas: 55_000 },
+    comingPrices: [{ effectiveFrom: '2027-08-01' }],
+  });
+});
+
 test('a worker rates once a Riyadh calendar month, and companies see no name', async () => {
   const company = await newCompany(server);
   const { workerIds, propertyId: id } = await housedCrew(server, company, 1);

@@ -51,6 +51,7 @@ export interface PropertyTables {
   propertyPhotos: {
     id: GeneratedAlways<Id>;
     propertyId: Id;
+    addedBy: Id;
     fileKey: string;
     thumbnailKey: string;
   };

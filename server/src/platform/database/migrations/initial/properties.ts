@@ -64,6 +64,7 @@ create table prices (
 create table property_photos (
   id bigint generated always as identity primary key,
   property_id bigint not null references properties,
+  added_by bigint not null references users,
   file_key text not null,
   thumbnail_key text not null
 );
