@@ -16,6 +16,8 @@ export interface Call {
   leadsOnly?: boolean;
   /** The query of a GET or DELETE; otherwise the JSON body, or the text fields of an upload. */
   input?: z.ZodType<object, object>;
+  /** For a JSON body that may be larger than the usual megabyte. */
+  maxBodyMegabytes?: number;
   /** The call is multipart, with one part named `file`. */
   upload?: { maxMegabytes: number };
   reply: z.ZodType | 'file';

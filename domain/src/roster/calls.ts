@@ -18,6 +18,7 @@ export const rosterCalls = {
     summary: 'The same, from rows copied out of a spreadsheet',
     roles: ['company'],
     input: importOptionsSchema.extend({ text: z.string().min(1) }),
+    maxBodyMegabytes: MAX_ROSTER_MEGABYTES,
     reply: importReportSchema,
   }),
 };

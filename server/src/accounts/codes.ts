@@ -1,26 +1,37 @@
 import { addMinutes, CODE_LENGTH, translate, type Address, type Session } from '@housing/domain';
 import { inTransaction, type PublicContext } from '../platform/context';
-import { spend, type Limit } from '../platform/limits';
+import { DAY_MINUTES, spend, type Limit } from '../platform/limits';
 import { refuse } from '../platform/refusal';
 import { randomCode, sha256 } from '../platform/secrets';
-import { queueMessages } from '../platform/senders/outbox';
+import { queueMessages, requireChannelTo } from '../platform/senders/outbox';
 import { openSession } from './sessions';
-import { addressText, claimAddress } from './users';
+import { addressField, addressText, claimAddress } from './users';
 
 const CODE_MINUTES = 5;
 const MAX_TRIES = 5;
 
-const PER_ADDRESS_HOURLY: Limit = { name: 'codes per address', max: 5, minutes: 60 };
-const PER_ADDRESS_DAILY: Limit = { name: 'daily codes per address', max: 10, minutes: 24 * 60 };
-const PER_CLIENT: Limit = { name: 'codes per client', max: 60, minutes: 60 };
+const HOURLY_PER_CLIENT: Limit = { name: 'codes per client', max: 60, minutes: 60 };
+const DAILY_PER_CLIENT: Limit = { name: 'daily codes per client', max: 200, minutes: DAY_MINUTES };
+const HOURLY_PER_PAIR: Limit = { name: 'codes per pair', max: 5, minutes: 60 };
+const DAILY_PER_PAIR: Limit = { name: 'daily codes per pair', max: 8, minutes: DAY_MINUTES };
+/** More than one client may ask for, so that a single stranger cannot lock the address's owner out. */
+const DAILY_PER_ADDRESS: Limit = { name: 'daily codes per address', max: 15, minutes: DAY_MINUTES };
 
-/** Never looks at who has the address, so known and unknown ones get the same reply. */
+async function countRequest(context: PublicContext, address: string): Promise<void> {
+  const client = context.clientAddress;
+  await spend(context, DAILY_PER_CLIENT, client);
+  await spend(context, HOURLY_PER_CLIENT, client);
+  await spend(context, DAILY_PER_PAIR, `${client} ${address}`);
+  await spend(context, HOURLY_PER_PAIR, `${client} ${address}`);
+  await spend(context, DAILY_PER_ADDRESS, address);
+}
+
+/** Known and unknown addresses take the same steps, and get the same reply. */
 export async function requestCode(context: PublicContext, input: Address): Promise<void> {
   const { db, now, language } = context;
   const address = addressText(input);
-  await spend(context, PER_CLIENT, context.clientAddress);
-  await spend(context, PER_ADDRESS_HOURLY, address);
-  await spend(context, PER_ADDRESS_DAILY, address);
+  requireChannelTo(context, address);
+  await countRequest(context, address);
 
   const code = randomCode('0123456789', CODE_LENGTH);
   const fresh = {
@@ -33,8 +44,14 @@ export async function requestCode(context: PublicContext, input: Address): Promi
     .values({ address, ...fresh })
     .onConflict((conflict) => conflict.column('address').doUpdateSet(fresh))
     .execute();
+  const user = await db
+    .selectFrom('users')
+    .select('id')
+    .where(addressField(input), '=', address)
+    .executeTakeFirst();
+  const sentFor = user?.id ?? null;
   const text = translate(language, 'codeMessage', { code });
-  await queueMessages(context, [{ address, language, text }], CODE_MINUTES);
+  await queueMessages(context, [{ address, language, text, sentFor }], CODE_MINUTES);
 }
 
 export async function verifyCode(

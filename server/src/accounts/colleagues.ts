@@ -8,15 +8,12 @@ import {
 } from '@housing/domain';
 import type { Context, Work } from '../platform/context';
 import { once } from '../platform/idempotency';
-import { spend, type Limit } from '../platform/limits';
 import { notFound, Refusal, refuse } from '../platform/refusal';
-import { queueMessages } from '../platform/senders/outbox';
 import { lockCompanies } from './lockCompanies';
 import { takeRole } from './onboarding';
+import { sendInvitation } from './sendInvitation';
 import { closeSessionsOf } from './sessions';
 import { addressField, addressText, changeUser, showUser } from './users';
-
-const INVITATIONS_PER_COMPANY: Limit = { name: 'colleague invitations', max: 20, minutes: 24 * 60 };
 
 export function listManagers(
   { db }: Work,
@@ -55,10 +52,9 @@ export function inviteColleague(outer: Context<'company'>, input: Address): Prom
     if (managers.some((manager) => manager[field] === address)) {
       throw refuse('alreadyColleague', { field });
     }
-    await spend(context, INVITATIONS_PER_COMPANY, caller.companyId);
     const { companyName } = await showUser(context, caller.userId);
     const text = translate(language, 'colleagueInvited', { company: companyName ?? '' });
-    await queueMessages(context, [{ address, language, text }]);
+    await sendInvitation(context, address, text);
     return db
       .insertInto('colleagueInvitations')
       .values({ companyId: caller.companyId, address, createdAt: now })

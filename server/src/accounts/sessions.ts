@@ -2,7 +2,7 @@ import { randomBytes } from 'node:crypto';
 import { addHours, addMinutes, type Id, type Session } from '@housing/domain';
 import type { Caller, Context, Work } from '../platform/context';
 import { anyId } from '../platform/database/expressions';
-import type { Identity } from '../platform/http/mountRoutes';
+import type { Identity } from '../platform/http/admit';
 import { sha256 } from '../platform/secrets';
 import type { TimedRule } from '../platform/sweep';
 import { showUser } from './users';

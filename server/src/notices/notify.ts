@@ -84,9 +84,9 @@ export async function notify(work: Work, notices: readonly NewNotice[]): Promise
     .execute();
   await queueMessages(
     work,
-    copies.flatMap(({ notice, reader: { address, language, messagesEnabled } }) =>
+    copies.flatMap(({ notice, reader: { id: sentFor, address, language, messagesEnabled } }) =>
       notice.bySender && messagesEnabled && address
-        ? [{ address, language, text: translate(language, notice.kind, notice.values) }]
+        ? [{ address, language, sentFor, text: translate(language, notice.kind, notice.values) }]
         : [],
     ),
   );

@@ -1,5 +1,6 @@
 import { dayOf, type Day, type Id, type Instant, type Language, type Role } from '@housing/domain';
 import type { Db } from './database/tables';
+import type { Channel } from './senders/sender';
 
 interface CallerFacts {
   newcomer: object;
@@ -18,6 +19,7 @@ export interface Resources {
   filesFolder: string;
   /** Starts sending what the outbox holds. */
   wakeCourier: () => void;
+  missingChannel?: Channel;
 }
 
 type Effect = () => void | Promise<void>;
@@ -43,8 +45,9 @@ export interface Context<R extends Role = Role> extends PublicContext {
   idempotency?: { route: string; key: string; inputHash: string };
 }
 
-export function workAt({ db, filesFolder, wakeCourier }: Resources, now: Instant): Work {
-  return { db, filesFolder, wakeCourier, now, today: dayOf(now) };
+export function workAt(resources: Resources, now: Instant): Work {
+  const { db, filesFolder, wakeCourier, missingChannel } = resources;
+  return { db, filesFolder, wakeCourier, missingChannel, now, today: dayOf(now) };
 }
 
 /** Runs in a new transaction, or joins the one that is open. */

@@ -1,12 +1,17 @@
-import type { FastifyError, FastifyServerOptions } from 'fastify';
+import type { FastifyError } from 'fastify';
 
-/** Database and mail errors quote the values they refused, so only their kind and place are kept. */
-function describeFault(error: FastifyError): { type: string; message: string; stack: string } {
-  const frames = (error.stack ?? '').split('\n').filter((line) => line.startsWith('    at '));
-  return { type: error.name, message: error.code ?? error.message, stack: frames.join('\n') };
+type LoggedFault = Record<'type' | 'message' | 'stack', string>;
+
+/** An error's message may quote the value that caused it, so only its kind and place are kept. */
+function describeFault(error: FastifyError & { constraint?: string }): LoggedFault {
+  const { name, code, constraint, cause, message, stack = '' } = error;
+  const causeCode = (cause as { code?: string } | undefined)?.code;
+  const frames = stack.replace(message, '').match(/^ +at .*/gm) ?? [];
+  return {
+    type: name,
+    message: [code, causeCode, constraint].filter(Boolean).join(' '),
+    stack: frames.join('\n'),
+  };
 }
 
-export const privateLogger: FastifyServerOptions['logger'] = {
-  level: 'warn',
-  serializers: { err: describeFault },
-};
+export const privateLogger = { level: 'warn', serializers: { err: describeFault } };

@@ -4,6 +4,8 @@ interface RefusalDetails {
   values?: MessageValues;
   /** The input field that the message belongs beside. */
   field?: string;
+  /** How long until a limit lets the caller try again. */
+  waitMinutes?: number;
 }
 
 /** An expected "no". The HTTP layer words it in the caller's language. */
@@ -18,9 +20,9 @@ export class Refusal extends Error {
 }
 
 /** Input that its schema refused, with a worded message per field. */
-export class InvalidInput extends Error {
+export class InvalidInput extends Refusal {
   constructor(readonly fields: Record<string, string>) {
-    super('inputInvalid');
+    super(422, 'inputInvalid');
   }
 }
 

@@ -1,13 +1,14 @@
-import helmet from '@fastify/helmet';
-import multipart from '@fastify/multipart';
-import fastifyStatic from '@fastify/static';
+import compress from '@fastify/compress';
 import Fastify, { LogController, type FastifyInstance, type FastifyServerOptions } from 'fastify';
 import { version } from '../../../package.json';
 import type { Clock } from '../platform/clock';
-import { languageOf, mountRoutes, type Gate } from '../platform/http/mountRoutes';
+import type { Gate } from '../platform/http/admit';
+import { mountRoutes } from '../platform/http/mountRoutes';
 import { describeApi } from '../platform/http/openApi';
-import { describeError } from '../platform/http/problems';
+import { sendProblem } from '../platform/http/problems';
+import { logEachRequest } from '../platform/http/requestLog';
 import type { Route } from '../platform/http/route';
+import { serveWebApp } from '../platform/http/webApp';
 import { notFound } from '../platform/refusal';
 
 export interface HttpOptions {
@@ -17,55 +18,46 @@ export interface HttpOptions {
   /** The web build of the app, served under /app. */
   webFolder?: string;
   logger?: FastifyServerOptions['logger'];
+  logsRequests: boolean;
   /** The addresses of proxies whose X-Forwarded-For is believed, comma-separated. */
   trustProxy?: string;
 }
 
-async function serveWebApp(app: FastifyInstance, root: string): Promise<void> {
-  app.get('/', (_, reply) => reply.redirect('/app/'));
-  await app.register(
-    async (web) => {
-      await web.register(fastifyStatic, { root, preCompressed: true });
-      web.setNotFoundHandler((_, reply) => reply.sendFile('index.html'));
-    },
-    { prefix: '/app' },
-  );
+/** Only those that matter for data, because every poll on a weak signal pays for them. */
+const API_HEADERS = {
+  'cache-control': 'no-store',
+  'content-security-policy': "default-src 'none';frame-ancestors 'none'",
+  'strict-transport-security': 'max-age=31536000',
+  'x-content-type-options': 'nosniff',
+};
+
+const RECEIVE_TIMEOUT_MS = 5 * 60_000;
+
+async function serveApi(api: FastifyInstance, { routes, gate, clock }: HttpOptions): Promise<void> {
+  await api.register(compress, { encodings: ['gzip'], globalDecompression: false });
+  api.addHook('onRequest', async (_, reply) => {
+    // The app's "today" and countdowns follow this clock, not the phone's.
+    reply.headers({ ...API_HEADERS, 'x-server-time': clock.now() });
+  });
+  api.setNotFoundHandler((request, reply) => sendProblem(notFound(), request, reply));
+
+  let description: object | undefined;
+  api.get('/openapi.json', async () => (description ??= describeApi(routes, version)));
+  await mountRoutes(api, routes, gate);
 }
 
 export async function createHttpApp(options: HttpOptions): Promise<FastifyInstance> {
-  const { routes, gate, clock, webFolder, logger, trustProxy } = options;
+  const { webFolder, logger, logsRequests, trustProxy } = options;
   const app = Fastify({
     logger,
     trustProxy,
+    requestTimeout: RECEIVE_TIMEOUT_MS,
+    frameworkErrors: sendProblem,
     logController: new LogController({ disableRequestLogging: true }),
   });
-  await app.register(multipart);
-  await app.register(helmet, {
-    contentSecurityPolicy: {
-      directives: {
-        // Photos are fetched with the bearer header and shown from memory.
-        imgSrc: ["'self'", 'data:', 'blob:'],
-        connectSrc: ["'self'", 'data:', 'blob:'],
-        // The demo is plain HTTP; in production the proxy in front decides.
-        upgradeInsecureRequests: null,
-      },
-    },
-  });
-
-  // The app's "today" and countdowns follow this clock, not the phone's.
-  app.addHook('onRequest', async (_, reply) => void reply.header('x-server-time', clock.now()));
-  app.setErrorHandler((error, request, reply) => {
-    const { status, problem } = describeError(error, languageOf(request));
-    if (status >= 500) request.log.error({ err: error }, 'request failed');
-    return reply.status(status).send(problem);
-  });
-  app.setNotFoundHandler(() => {
-    throw notFound();
-  });
-
-  mountRoutes(app, routes, gate);
-  const calls = routes.map(({ call }) => call);
-  app.get('/openapi.json', () => describeApi(calls, version));
+  app.setErrorHandler(sendProblem);
+  if (logsRequests) logEachRequest(app);
+  await app.register((api) => serveApi(api, options));
   if (webFolder) await serveWebApp(app, webFolder);
   return app;
 }

@@ -2,6 +2,7 @@ import fs from 'node:fs/promises';
 import { serviceCalls } from '@housing/domain';
 import type { FastifyInstance } from 'fastify';
 import { sql } from 'kysely';
+import { isVetted } from '../accounts/isVetted';
 import { identify } from '../accounts/sessions';
 import { allRoutes } from '../operations/allRoutes';
 import { timedRules } from '../operations/timedRules';
@@ -10,6 +11,7 @@ import { workAt, type Resources, type Work } from '../platform/context';
 import type { Database } from '../platform/database/connect';
 import { route, type Route } from '../platform/http/route';
 import { createCourier, type Courier } from '../platform/senders/courier';
+import { DEFAULT_MESSAGES_PER_DAY } from '../platform/senders/dailyCap';
 import type { Sender } from '../platform/senders/sender';
 import { createSweep, type Sweep } from '../platform/sweep';
 import { signInAsSample } from '../sample/accounts';
@@ -21,6 +23,7 @@ export interface ServiceOptions extends Pick<HttpOptions, 'webFolder' | 'logger'
   filesFolder: string;
   clock: Clock;
   sender: Sender;
+  messagesPerDay?: number;
   sampleData: boolean;
 }
 
@@ -48,8 +51,14 @@ export async function createService(options: ServiceOptions): Promise<Service> {
 
   const { db } = database;
   const onError = (error: unknown): void => http.log.error({ err: error }, 'message not sent');
-  const courier = createCourier({ db, clock, sender, onError });
-  const resources: Resources = { db, filesFolder, wakeCourier: () => void courier.deliver() };
+  const dailyCap = { messagesPerDay: options.messagesPerDay ?? DEFAULT_MESSAGES_PER_DAY, isVetted };
+  const courier = createCourier({ db, clock, sender, dailyCap, onError });
+  const resources: Resources = {
+    db,
+    filesFolder,
+    wakeCourier: () => void courier.deliver(),
+    missingChannel: sender.missingChannel,
+  };
   const sweep = createSweep(resources, timedRules);
   const work = (): Work => workAt(resources, clock.now());
   const begin = async (): Promise<Work> => {
@@ -59,7 +68,9 @@ export async function createService(options: ServiceOptions): Promise<Service> {
   };
 
   const routes = [...serviceRoutes(sampleData), ...allRoutes];
-  const http = await createHttpApp({ ...options, routes, gate: { begin, identify } });
+  // With sample data the terminal is where codes are read, so nothing else fills it.
+  const logsRequests = !sampleData;
+  const http = await createHttpApp({ ...options, routes, gate: { begin, identify }, logsRequests });
   http.addHook('onClose', courier.deliver);
   return { http, routes, courier, sweep, work };
 }

@@ -28,6 +28,7 @@ export async function runServer(
     ...mode,
     clock: systemClock,
     logger: privateLogger,
+    messagesPerDay: settings.MESSAGES_PER_DAY,
     trustProxy: settings.TRUST_PROXY,
     webFolder: fs.existsSync(webFolder) ? webFolder : undefined,
   });

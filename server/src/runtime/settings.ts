@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { DEFAULT_MESSAGES_PER_DAY } from '../platform/senders/dailyCap';
 
 const settingsSchema = z
   .object({
@@ -10,6 +11,7 @@ const settingsSchema = z
     MAIL_FROM: z.string().optional(),
     SMS_WEBHOOK_URL: z.url({ protocol: /^https?$/ }).optional(),
     SMS_WEBHOOK_TOKEN: z.string().optional(),
+    MESSAGES_PER_DAY: z.coerce.number().int().min(1).default(DEFAULT_MESSAGES_PER_DAY),
     TRUST_PROXY: z.string().optional(),
   })
   .refine(({ SMTP_URL, MAIL_FROM }) => !SMTP_URL || MAIL_FROM, {

@@ -1,53 +1,11 @@
-import { languageSchema, type Call, type Language } from '@housing/domain';
+import multipart from '@fastify/multipart';
+import type { Call } from '@housing/domain';
 import type { FastifyInstance, FastifyReply, FastifyRequest } from 'fastify';
-import type { Caller, Context, PublicContext, Work } from '../context';
-import { Refusal } from '../refusal';
+import type { Context } from '../context';
 import { sha256 } from '../secrets';
-import { readInput } from './readInput';
+import { admit, contextOf, type Gate } from './admit';
+import { bodyLimitOf, readInput } from './readInput';
 import type { Download, Route, UploadedFile } from './route';
-
-export interface Identity {
-  caller: Caller;
-  language: Language;
-}
-
-export interface Gate {
-  /** Starts a request's work, once nothing timed is due. */
-  begin: () => Promise<Work>;
-  identify: (work: Work, tokenHash: string) => Promise<Identity | undefined>;
-}
-
-const admitted = new WeakMap<FastifyRequest, PublicContext | Context>();
-
-function askedLanguage(request: FastifyRequest): Language | undefined {
-  return languageSchema.safeParse(request.headers['accept-language']?.slice(0, 2)).data;
-}
-
-/** The language asked for, else the user's own. */
-export function languageOf(request: FastifyRequest): Language {
-  return admitted.get(request)?.language ?? askedLanguage(request) ?? 'en';
-}
-
-function mayCall({ roles, leadsOnly }: Call, caller: Caller): boolean {
-  if (leadsOnly && caller.role === 'staff' && !caller.isLead) return false;
-  return roles.includes(caller.role);
-}
-
-/** Runs before the body is read, so a stranger's upload is never buffered. */
-async function admit(request: FastifyRequest, call: Call, gate: Gate): Promise<void> {
-  const work = await gate.begin();
-  const context = { ...work, language: languageOf(request), clientAddress: request.ip };
-  admitted.set(request, context);
-  if (call.roles === 'public') return;
-
-  const token = /^Bearer (\S+)$/i.exec(request.headers.authorization ?? '')?.[1];
-  const tokenHash = sha256(token ?? '');
-  const identity = token && (await gate.identify(work, tokenHash));
-  if (!identity) throw new Refusal(401, 'signedOut');
-  const language = askedLanguage(request) ?? identity.language;
-  admitted.set(request, { ...context, language, caller: identity.caller, tokenHash });
-  if (!mayCall(call, identity.caller)) throw new Refusal(403, 'wrongRole');
-}
 
 function idempotencyOf(
   request: FastifyRequest,
@@ -71,27 +29,46 @@ function sendDownload(reply: FastifyReply, download: Download): FastifyReply {
   return reply.type(contentType).send(bytes);
 }
 
-export function mountRoutes(app: FastifyInstance, routes: readonly Route[], gate: Gate): void {
-  for (const { call, handle } of routes) {
-    app.route({
-      method: call.method,
-      url: call.path,
-      async onRequest(request, reply) {
-        reply.header('cache-control', 'no-store');
-        await admit(request, call, gate);
-      },
-      async handler(request, reply) {
-        const context = admitted.get(request) as Context;
-        const input = await readInput(request, call, context.language);
-        context.idempotency = idempotencyOf(request, call, input);
-        const result = await handle(context, input);
-        if (call.reply === 'file') return sendDownload(reply, result as Download);
-        // Parsing drops every field that the call does not declare, so none leaks by accident.
-        const body = JSON.stringify(call.reply.parse(result ?? {}));
-        // A polling screen asks with HEAD, and reads again only when this changes.
-        if (call.method === 'GET') reply.header('etag', `W/"${sha256(body).slice(0, 16)}"`);
-        return reply.type('application/json').send(body);
-      },
-    });
-  }
+function mount(app: FastifyInstance, { call, handle }: Route, gate: Gate): void {
+  app.route({
+    method: call.method,
+    url: call.path,
+    bodyLimit: bodyLimitOf(call),
+    onRequest: (request) => admit(request, call, gate),
+    async handler(request, reply) {
+      const context = contextOf(request) as Context;
+      const input = await readInput(request, call, context.language);
+      context.idempotency = idempotencyOf(request, call, input);
+      const result = await handle(context, input);
+      if (call.reply === 'file') return sendDownload(reply, result as Download);
+      // Parsing drops every field that the call does not declare, so none leaks by accident.
+      const body = JSON.stringify(call.reply.parse(result ?? {}));
+      // A polling screen asks with HEAD, and reads again only when this changes.
+      if (call.method === 'GET') reply.header('etag', `W/"${sha256(body).slice(0, 16)}"`);
+      return reply.type('application/json').send(body);
+    },
+  });
+}
+
+/** Each route takes one type of body, so that one of another type is never read as empty. */
+export async function mountRoutes(
+  app: FastifyInstance,
+  routes: readonly Route[],
+  gate: Gate,
+): Promise<void> {
+  app.removeAllContentTypeParsers();
+  await app.register(async (uploads) => {
+    await uploads.register(multipart);
+    for (const route of routes) if (route.call.upload) mount(uploads, route, gate);
+  });
+  await app.register(async (json) => {
+    const parse = json.getDefaultJsonParser('error', 'error');
+    // Scripts name the type on every call, also on those that have nothing to send.
+    json.addContentTypeParser<string>(
+      'application/json',
+      { parseAs: 'string' },
+      (request, body, done) => parse(request, body || '{}', done),
+    );
+    for (const route of routes) if (!route.call.upload) mount(json, route, gate);
+  });
 }

@@ -1,5 +1,6 @@
 import { hasBody, idSchema, problemSchema, type Call } from '@housing/domain';
 import { z } from 'zod';
+import type { Route } from './route';
 
 function jsonSchema(schema: z.ZodType, io: 'input' | 'output'): z.core.JSONSchema.JSONSchema {
   const { $schema, ...described } = z.toJSONSchema(schema, { io, unrepresentable: 'any' });
@@ -59,9 +60,9 @@ function describeCall(call: Call): object {
   };
 }
 
-export function describeApi(calls: readonly Call[], version: string): object {
+export function describeApi(routes: readonly Route[], version: string): object {
   const paths: Record<string, Record<string, object>> = {};
-  for (const call of calls) {
+  for (const { call } of routes) {
     const operations = (paths[call.path.replace(/:(\w+)/g, '{$1}')] ??= {});
     operations[call.method.toLowerCase()] = describeCall(call);
   }

@@ -1,25 +1,44 @@
 import { translate, type Language, type Problem } from '@housing/domain';
-import { InvalidInput, Refusal } from '../refusal';
+import type { FastifyReply, FastifyRequest } from 'fastify';
+import { InvalidInput, notFound, Refusal } from '../refusal';
+import { languageOf } from './admit';
+import { MEGABYTE } from './readInput';
 
-/** Fastify's own errors carry a status: a body that is too large, or not JSON. */
-function asRefusal(error: unknown): Refusal {
+/** The codes of a database that is unreachable, starting, stopping or out of connections. */
+const DATABASE_AWAY = /^(ECONNREFUSED|ECONNRESET|08...|57P0.|53300)$/;
+
+/** Fastify's own errors carry a status, as for a body that is too large or not JSON. */
+function asRefusal(error: unknown, request: FastifyRequest): Refusal {
   if (error instanceof Refusal) return error;
-  const { statusCode = 500 } = error as { statusCode?: number };
-  if (statusCode >= 500) return new Refusal(500, 'serverFault');
-  if (statusCode === 404) return new Refusal(404, 'notFound');
-  return new Refusal(statusCode, statusCode === 413 ? 'requestTooLarge' : 'requestUnreadable');
+  const { statusCode = 500, code = '' } = error as { statusCode?: number; code?: string };
+  if (statusCode === 404) return notFound();
+  if (statusCode === 413) {
+    const megabytes = request.routeOptions.bodyLimit / MEGABYTE;
+    return new Refusal(413, 'requestTooLarge', { values: { megabytes } });
+  }
+  if (statusCode === 415) return new Refusal(415, 'requestTypeWrong');
+  if (statusCode < 500) return new Refusal(statusCode, 'requestUnreadable');
+  return DATABASE_AWAY.test(code)
+    ? new Refusal(503, 'databaseUnavailable')
+    : new Refusal(500, 'serverFault');
 }
 
-export function describeError(
-  error: unknown,
-  language: Language,
-): { status: number; problem: Problem } {
-  if (error instanceof InvalidInput) {
-    const message = translate(language, 'inputInvalid');
-    return { status: 422, problem: { code: 'inputInvalid', message, fields: error.fields } };
-  }
-  const { status, code, details } = asRefusal(error);
+function describe(refusal: Refusal, language: Language): Problem {
+  const { code, details } = refusal;
   const message = translate(language, code, details.values);
-  const fields = details.field ? { [details.field]: message } : undefined;
-  return { status, problem: { code, message, fields } };
+  if (refusal instanceof InvalidInput) return { code, message, fields: refusal.fields };
+  return { code, message, fields: details.field ? { [details.field]: message } : undefined };
+}
+
+/** Answers any error as `{ code, message, fields? }`, in the caller's language. */
+export function sendProblem(
+  error: unknown,
+  request: FastifyRequest,
+  reply: FastifyReply,
+): FastifyReply {
+  const refusal = asRefusal(error, request);
+  const { status, details } = refusal;
+  if (status >= 500) request.log.error({ err: error, route: request.routeOptions.url }, 'fault');
+  if (details.waitMinutes) reply.header('retry-after', details.waitMinutes * 60);
+  return reply.status(status).send(describe(refusal, languageOf(request)));
 }

@@ -1,14 +1,24 @@
-import { addMinutes, translate, type Language } from '@housing/domain';
+import { addMinutes, translate, type Id, type Language } from '@housing/domain';
 import { afterCommit, type Work } from '../context';
 import { tableOf } from '../database/expressions';
+import { DAY_MINUTES } from '../limits';
+import { refuse } from '../refusal';
+import { channelOf } from './sender';
 
 export interface OutgoingMessage {
   address: string;
   language: Language;
   text: string;
+  /** The user whom it serves: the reader of a code or notice, or the sender of an invitation. */
+  sentFor: Id | null;
 }
 
-const DAY_MINUTES = 24 * 60;
+/** For a message that someone is about to wait for. */
+export function requireChannelTo({ missingChannel }: Work, address: string): void {
+  const field = channelOf(address);
+  if (field !== missingChannel) return;
+  throw refuse(field === 'phone' ? 'smsNotSetUp' : 'mailNotSetUp', { field });
+}
 
 /** Sends once the transaction commits. A message is wiped when sent, or when its time is up. */
 export async function queueMessages(
@@ -16,22 +26,24 @@ export async function queueMessages(
   messages: readonly OutgoingMessage[],
   usefulMinutes = DAY_MINUTES,
 ): Promise<void> {
-  if (messages.length === 0) return;
-  const rows = messages.map(({ address, language, text }) => ({
-    address,
-    subject: translate(language, 'productName'),
-    text,
-    nextTryAt: work.now,
-    expiresAt: addMinutes(work.now, usefulMinutes),
-  }));
+  const rows = messages
+    .filter(({ address }) => channelOf(address) !== work.missingChannel)
+    .map((message) => ({
+      ...message,
+      subject: translate(message.language, 'productName'),
+      nextTryAt: work.now,
+      expiresAt: addMinutes(work.now, usefulMinutes),
+    }));
+  if (rows.length === 0) return;
   await work.db
     .insertInto('outbox')
-    .columns(['address', 'subject', 'text', 'nextTryAt', 'expiresAt'])
+    .columns(['address', 'subject', 'text', 'sentFor', 'nextTryAt', 'expiresAt'])
     .expression(
       tableOf(rows, {
         address: 'text',
         subject: 'text',
         text: 'text',
+        sentFor: 'bigint',
         nextTryAt: 'timestamptz',
         expiresAt: 'timestamptz',
       }),

@@ -1,3 +1,6 @@
+/** A message goes by SMS to a phone, or by e-mail. */
+export type Channel = 'phone' | 'email';
+
 export interface Message {
   /** A `+9665…` number or an e-mail address. */
   to: string;
@@ -8,6 +11,17 @@ export interface Message {
 export interface Sender {
   /** Rejects when the message was not accepted, so that the outbox tries it again. */
   send: (message: Message) => Promise<void>;
+  /** The operator has set up only the other one. */
+  missingChannel?: Channel;
+}
+
+export function channelOf(address: string): Channel {
+  return address.includes('@') ? 'email' : 'phone';
+}
+
+/** The reason is a code, because the log keeps no error's message. */
+export function notSent(code: string): Error {
+  return Object.assign(new Error(code), { code });
 }
 
 /** With sample data nothing leaves the machine. */

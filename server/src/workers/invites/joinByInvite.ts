@@ -7,34 +7,37 @@ import {
   type Session,
 } from '@housing/domain';
 import { sql } from 'kysely';
+import { limitGuesses } from '../../accounts/guessLimits';
 import { lockCompanies } from '../../accounts/lockCompanies';
 import { openSession } from '../../accounts/sessions';
-import { inTransaction, type PublicContext } from '../../platform/context';
-import { spend, type Limit } from '../../platform/limits';
+import type { PublicContext } from '../../platform/context';
 import { refuse, type Refusal } from '../../platform/refusal';
 import { sha256 } from '../../platform/secrets';
 
 const RETRY_MINUTES = 10;
-/** Generous, because a whole camp may share one address. */
-const FAILED_TRIES: Limit = { name: 'failed invite codes per client', max: 50, minutes: 15 };
 
 function wrongCode(): Refusal {
   return refuse('inviteCodeWrong', { field: 'code' });
 }
 
 /** Marks the code as used by this install, and gives its worker. */
-async function claimCode(context: PublicContext, code: string, installId: string): Promise<Id> {
+async function claimCode(
+  context: PublicContext,
+  code: string,
+  installId: string,
+): Promise<Id | undefined> {
   const { db, now } = context;
   const codeHash = sha256(code);
   const installHash = sha256(installId);
-  const { companyId } = await db
+  const invite = await db
     .selectFrom('invites')
     .innerJoin('workers', 'workers.id', 'invites.workerId')
     .select('companyId')
     .where('codeHash', '=', codeHash)
-    .executeTakeFirstOrThrow(wrongCode);
-  await lockCompanies(context, [companyId]);
-  const { workerId } = await db
+    .executeTakeFirst();
+  if (!invite) return undefined;
+  await lockCompanies(context, [invite.companyId]);
+  const claimed = await db
     .updateTable('invites')
     .set({
       usedByInstallHash: installHash,
@@ -45,8 +48,8 @@ async function claimCode(context: PublicContext, code: string, installId: string
     .where('expiresAt', '>', now)
     .where((eb) => eb('usedByInstallHash', 'is', null).or('usedByInstallHash', '=', installHash))
     .returning('workerId')
-    .executeTakeFirstOrThrow(wrongCode);
-  return workerId;
+    .executeTakeFirst();
+  return claimed?.workerId;
 }
 
 /** The worker's account, made on first joining and again after a completed deletion. */
@@ -74,11 +77,10 @@ export async function joinByInvite(
   outer: PublicContext,
   { code, installId = randomUUID() }: CheckedInput<typeof inviteCalls.join>,
 ): Promise<Session> {
-  // Counted before the transaction and given back inside it, so that only failures stay counted.
-  await spend(outer, FAILED_TRIES, outer.clientAddress);
-  return inTransaction(outer, async (context) => {
-    const userId = await accountOf(context, await claimCode(context, code, installId));
-    await spend(context, FAILED_TRIES, context.clientAddress, -1);
-    return openSession(context, userId);
+  const session = await limitGuesses(outer, async (context) => {
+    const workerId = await claimCode(context, code, installId);
+    return workerId ? openSession(context, await accountOf(context, workerId)) : undefined;
   });
+  if (!session) throw wrongCode();
+  return session;
 }

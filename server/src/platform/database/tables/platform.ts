@@ -18,6 +18,7 @@ export interface PlatformTables {
     address: string;
     subject: string;
     text: string;
+    sentFor: Id | null;
     tries: Generated<number>;
     nextTryAt: Instant;
     expiresAt: Instant;

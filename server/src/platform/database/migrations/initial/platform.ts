@@ -26,6 +26,7 @@ create table outbox (
   address text not null,
   subject text not null,
   text text not null,
+  sent_for bigint,
   tries integer not null default 0,
   next_try_at timestamptz(3) not null,
   expires_at timestamptz(3) not null
