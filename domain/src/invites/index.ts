@@ -3,6 +3,7 @@ import { sessionSchema } from '../accounts';
 import {
   bulkSchema,
   call,
+  citySchema,
   daySchema,
   idSchema,
   instantSchema,
@@ -33,6 +34,8 @@ const workerHomeSchema = z.object({
       propertyId: idSchema,
       propertyName: z.string(),
       address: z.string(),
+      district: z.string(),
+      city: citySchema,
       lat: z.number(),
       lon: z.number(),
       roomId: idSchema,

@@ -4,6 +4,7 @@ import { isolateCode, isolateName, type Language } from '../common/language';
 import { formatMoney } from '../common/money';
 import { accountMessages } from './accounts';
 import { bedMapMessages } from './bedMap';
+import { cityMessages } from './cities';
 import { commonMessages } from './common';
 import { contractMessages } from './contracts';
 import { documentMessages } from './documents';
@@ -15,7 +16,10 @@ import { propertyMessages } from './properties';
 import { rosterMessages } from './roster';
 import { workerMessages } from './workers';
 
+export { cityMessages };
+
 const catalogues = [
+  cityMessages,
   commonMessages,
   accountMessages,
   propertyMessages,

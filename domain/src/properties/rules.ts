@@ -8,7 +8,7 @@ export function isEditable(status: PropertyStatus): boolean {
 }
 
 /** Only a published property can have had a booking. */
-export function isPublished(status: PropertyStatus): boolean {
+export function isPublished(status: PropertyStatus): status is 'live' | 'suspended' {
   return status === 'live' || status === 'suspended';
 }
 

@@ -1,4 +1,4 @@
-import type { CallReply, Certificate, certificateCalls, Day, Id } from '@housing/domain';
+import type { CallReply, Certificate, certificateCalls, City, Day, Id } from '@housing/domain';
 import type { Context } from '../platform/context';
 import { anyId } from '../platform/database/expressions';
 import type { Download } from '../platform/http/route';
@@ -11,14 +11,17 @@ import {
   type CertificateQuery,
   type Reader,
 } from './certificateQueries';
-import { codeLine, dayLine, nameLine, renderForms, type Form } from './forms';
+import {
+  codeLine,
+  dayLine,
+  nameLine,
+  propertyLines,
+  renderForms,
+  type Form,
+  type PrintedProperty,
+} from './forms';
 
-type Printed = Certificate & {
-  idNumber: string;
-  address: string;
-  licenceNo: string;
-  startDate: Day;
-};
+type Printed = Certificate & PrintedProperty & { idNumber: string; startDate: Day };
 
 function readForPrint(certificates: CertificateQuery): Promise<Printed[]> {
   return certificates
@@ -26,6 +29,8 @@ function readForPrint(certificates: CertificateQuery): Promise<Printed[]> {
     .select([
       detailOf('workers', 'idNumber').as('idNumber'),
       detailOf('properties', 'address').as('address'),
+      detailOf('properties', 'district').as('district'),
+      detailOf('properties', 'city').$castTo<City>().as('city'),
       detailOf('properties', 'licenceNo').as('licenceNo'),
       detailOf('contracts', 'startDate').as('startDate'),
     ])
@@ -47,9 +52,7 @@ function formOf(certificate: Printed): Form {
         nameLine('pdfCompany', certificate.companyName),
       ],
       [
-        nameLine('pdfProperty', certificate.propertyName),
-        nameLine('pdfAddress', certificate.address),
-        codeLine('pdfLicence', certificate.licenceNo),
+        ...propertyLines(certificate),
         codeLine('pdfRoom', certificate.roomLabel),
         codeLine('pdfBed', certificate.bedLabel),
       ],
@@ -59,7 +62,7 @@ function formOf(certificate: Printed): Form {
         dayLine(isRevoked ? 'pdfRevokedOn' : 'pdfValidUntil', validUntil),
       ],
     ],
-    note: inBoth('pdfCertificateNote'),
+    note: inBoth(isRevoked ? 'pdfRevokedNote' : 'pdfCertificateNote'),
   };
 }
 

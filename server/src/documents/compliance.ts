@@ -12,7 +12,7 @@ import { readCursor, toPage } from '../platform/database/paging';
 import { discardFiles, readStoredFile, storeFile } from '../platform/files';
 import type { Download, InputOf } from '../platform/http/route';
 import { notFound, refuse } from '../platform/refusal';
-import { lockProperties } from '../properties/lockProperties';
+import { findProperty } from '../properties/access';
 
 type Reader = Context<'company' | 'staff'>;
 
@@ -47,15 +47,10 @@ export async function uploadCompliance(
   { id, kind, file }: InputOf<typeof documentCalls.uploadCompliance>,
 ): Promise<void> {
   const { db, today } = staff;
-  if (!file.bytes.subarray(0, 1024).includes('%PDF-'))
+  if (!file.bytes.subarray(0, 1024).includes('%PDF-')) {
     throw refuse('documentNotPdf', { field: 'file' });
-  await lockProperties(staff, [id]);
-  await db
-    .selectFrom('properties')
-    .select('id')
-    .where('id', '=', id)
-    .where(isVisibleTo(staff))
-    .executeTakeFirstOrThrow(notFound);
+  }
+  await findProperty(staff, id, { lock: true });
   const replaced = await db
     .deleteFrom('complianceDocuments')
     .where('propertyId', '=', id)

@@ -2,19 +2,24 @@ import { formatMoney, isolateName, type ContractPeriod, type Id } from '@housing
 import { showContract } from '../contracts/showContract';
 import type { Context } from '../platform/context';
 import type { Download } from '../platform/http/route';
-import { inBoth } from '../platform/pdf/renderPdf';
-import { codeLine, dayLine, nameLine, renderForms, type FormLine } from './forms';
+import { inBoth, type Bilingual } from '../platform/pdf/renderPdf';
+import { codeLine, dayLine, nameLine, propertyLines, renderForms, type FormLine } from './forms';
+
+function moneyLine(label: Bilingual, halalas: number): FormLine {
+  return { label, value: { en: formatMoney(halalas, 'en'), ar: formatMoney(halalas, 'ar') } };
+}
 
 function periodLines(period: ContractPeriod): FormLine[] {
   return [
-    codeLine('pdfPeriod', `${period.startDate} – ${period.endDate}`),
-    codeLine('pdfBedRate', formatMoney(period.bedRateHalalas, 'en')),
-    ...period.fees.map(({ name, amountHalalas }) => ({
-      label: { en: isolateName(name), ar: isolateName(name) },
-      value: formatMoney(amountHalalas, 'en'),
-    })),
+    dayLine('pdfPeriodFrom', period.startDate),
+    dayLine('pdfPeriodTo', period.endDate),
+    moneyLine(inBoth('pdfBedRate'), period.bedRateHalalas),
+    ...period.fees.map(({ name, amountHalalas }) =>
+      moneyLine({ en: isolateName(name), ar: isolateName(name) }, amountHalalas),
+    ),
+    moneyLine(inBoth('pdfPerBed'), period.perBedHalalas),
     codeLine('pdfBedCount', period.bedCount),
-    codeLine('pdfMonthlyTotal', formatMoney(period.monthlyTotalHalalas, 'en')),
+    moneyLine(inBoth('pdfMonthlyTotal'), period.monthlyTotalHalalas),
   ];
 }
 
@@ -24,23 +29,24 @@ export async function printContract(
 ): Promise<Download> {
   const contract = await showContract(reader, { id });
   const { status, leavingBeds, leavingOn } = contract;
-  const { crNumber, address, licenceNo } = await reader.db
+  const { crNumber, ...property } = await reader.db
     .selectFrom(['companies', 'properties'])
-    .select(['crNumber', 'address', 'licenceNo'])
+    .select(['crNumber', 'properties.name as propertyName', 'properties.city'])
+    .select(['address', 'district', 'licenceNo'])
     .where('companies.id', '=', contract.companyId)
     .where('properties.id', '=', contract.propertyId)
     .executeTakeFirstOrThrow();
   const parties = [
     nameLine('pdfCompany', contract.companyName),
     codeLine('pdfCrNumber', crNumber),
-    nameLine('pdfProperty', contract.propertyName),
-    nameLine('pdfAddress', address),
-    codeLine('pdfLicence', licenceNo),
+    ...propertyLines(property),
   ];
   const dates = [
     dayLine('pdfStartDate', contract.startDate),
     dayLine('pdfLastDay', contract.lastDay),
-    ...(leavingOn ? [codeLine('pdfLeavingBeds', `${leavingBeds} (${leavingOn})`)] : []),
+    ...(leavingOn
+      ? [codeLine('pdfLeavingBeds', leavingBeds), dayLine('pdfLeavingOn', leavingOn)]
+      : []),
     dayLine('pdfPrintedOn', reader.today),
   ];
   return renderForms(`contract-${id}.pdf`, [

@@ -1,11 +1,22 @@
-import { addDays, amenitySchema, HALALAS_PER_RIYAL, type Id, type Price } from '@housing/domain';
+import {
+  addDays,
+  amenitySchema,
+  complianceKindSchema,
+  formatDay,
+  HALALAS_PER_RIYAL,
+  type Id,
+  type Price,
+} from '@housing/domain';
+import { uploadCompliance } from '../documents/compliance';
 import type { Context } from '../platform/context';
+import { findProperty } from '../properties/access';
 import { addProperty } from '../properties/editProperties';
 import { setPrice } from '../properties/prices';
 import { addPropertyPhoto } from '../properties/propertyPhotos';
 import { approveProperty, submitProperty } from '../properties/review';
 import { actingAs } from './accounts';
 import { listings, type Listing } from './listings';
+import { drawPaper } from './papers';
 import { drawProperty } from './pictures';
 import type { Scene } from './scene';
 
@@ -49,10 +60,28 @@ async function submitListing(scene: Scene, listing: Listing, daysAgo: number): P
   return id;
 }
 
+async function addPapers(staff: Context<'staff'>, id: Id): Promise<void> {
+  const { licenceNo, licenceExpiry, bedCount } = await findProperty(staff, id);
+  const papers = {
+    licence: ['Group housing licence', `Valid until ${formatDay(licenceExpiry, 'en')}`],
+    inspection: ['Inspection report', `Passed on ${formatDay(staff.today, 'en')}`],
+  };
+  for (const kind of complianceKindSchema.options) {
+    const facts = [
+      `Licence ${licenceNo}, for ${bedCount} beds`,
+      'Sample data: not a real document',
+    ];
+    const file = { name: `${kind}.pdf`, bytes: drawPaper([...papers[kind], ...facts]) };
+    await uploadCompliance(staff, { id, kind, file });
+  }
+}
+
 export async function addSampleProperties(scene: Scene): Promise<SampleProperties> {
   async function publish(listing: Listing): Promise<Id> {
     const id = await submitListing(scene, listing, 76);
-    await priceAndPublish(actingAs(scene.daysAgo(75), scene.staff), id, {
+    const staff = actingAs(scene.daysAgo(75), scene.staff);
+    await addPapers(staff, id);
+    await priceAndPublish(staff, id, {
       bedRateHalalas: listing.rateRiyals * HALALAS_PER_RIYAL,
       fees: [{ name: 'الخدمات · Utilities', amountHalalas: listing.feeRiyals * HALALAS_PER_RIYAL }],
     });

@@ -1,4 +1,4 @@
-import { translate, type Language, type MessageCode, type MessageValues } from '@housing/domain';
+import { formatDay, translate, type Day, type Language, type MessageCode } from '@housing/domain';
 import { backgroundTasks, TaskStopped } from '../background/backgroundTasks';
 import type { Download } from '../http/route';
 import { Refusal, refuse } from '../refusal';
@@ -18,12 +18,20 @@ const PRELUDE = `
 #let (brand, wash, grey, red) = ("#1d4ed8", "#eff6ff", "#4b5563", "#b91c1c").map(rgb)
 #set page(paper: "a4")
 #set text(font: ("IBM Plex Sans Arabic", "Noto Sans Bengali", "Noto Sans Devanagari"), fallback: false)
-#let arabic(body) = box(text(lang: "ar", dir: rtl, body))
-#let both(words) = [#words.en #h(2mm) #arabic(words.ar)]
+#let arabic(body) = text(lang: "ar", dir: rtl, body)
 `;
 
-export function inBoth(code: MessageCode, values?: MessageValues): Bilingual {
-  return { en: translate('en', code, values), ar: translate('ar', code, values) };
+const translated = new Map<MessageCode, Bilingual>();
+
+/** Remembered, because a long file asks for each label once a page. */
+export function inBoth(code: MessageCode): Bilingual {
+  const words = translated.get(code) ?? { en: translate('en', code), ar: translate('ar', code) };
+  translated.set(code, words);
+  return words;
+}
+
+export function dayInBoth(day: Day): Bilingual {
+  return { en: formatDay(day, 'en'), ar: formatDay(day, 'ar') };
 }
 
 /** Typesets a Typst template off the event loop. Call it outside any transaction. */

@@ -17,6 +17,7 @@ export async function showHome({ db, caller }: Context<'worker'>): Promise<Worke
     .innerJoin('beds', 'beds.id', 'assignments.bedId')
     .innerJoin('rooms', 'rooms.id', 'beds.roomId')
     .select(['assignments.propertyId', 'properties.name as propertyName', 'address', 'lat', 'lon'])
+    .select(['district', 'city'])
     .select(['roomId', 'rooms.label as roomLabel', 'beds.label as bedLabel', 'startDate'])
     .select([
       lastDayOfAssignment.as('lastDay'),

@@ -1,6 +1,7 @@
-import { citySchema, onboardingSchema } from '@housing/domain';
+import { onboardingSchema } from '@housing/domain';
 import type { ReactElement } from 'react';
 import { Button, Card, PickerField, Screen, TextField } from '@/components';
+import { cityOptions } from '@/features/properties/components/propertyTexts';
 import { useCallForm } from '@/hooks';
 import { t } from '@/i18n';
 import { useAppDispatch, userKnown } from '@/store';
@@ -14,10 +15,6 @@ export function CompanyOnboardingScreen(): ReactElement {
     send: useOnboardCompany().send,
     onSaved: (user) => dispatch(userKnown(user)),
   });
-  const cities = citySchema.options.map((city) => ({
-    value: city,
-    label: t(`common.city.${city}`),
-  }));
   return (
     <Screen
       title={t('accounts.companyTitle')}
@@ -36,7 +33,7 @@ export function CompanyOnboardingScreen(): ReactElement {
           label={t('accounts.crNumber')}
           hint={t('accounts.crNumberHint')}
         />
-        <PickerField form={form} name="city" label={t('common.city')} options={cities} />
+        <PickerField form={form} name="city" label={t('common.city')} options={cityOptions} />
         <TextField
           form={form}
           name="contactName"

@@ -1,22 +1,22 @@
 import { useState, type ReactElement } from 'react';
-import { Chip, Row, Screen } from '@/components';
+import { FilterChips, Screen } from '@/components';
+import { BookingQueue, useWaitingBookingCount } from '@/features/contracts/components/BookingQueue';
+import { JobQueue, useJobCount } from '@/features/maintenance/components/JobList';
 import { useNoticesAction } from '@/features/notices/useNoticesAction';
+import { ReviewQueue, useWaitingReviewCount } from '@/features/properties/components/ReviewQueue';
 import { useUser } from '@/hooks';
 import { t } from '@/i18n';
-import { queues, type Queue } from '../queues';
 
-interface QueueTabProps {
-  queue: Queue;
-  chosen: boolean;
-  onPress: () => void;
-}
-
-function QueueTab({ queue: { label, icon, useCount }, ...chip }: QueueTabProps): ReactElement {
-  return <Chip label={label} icon={icon} count={useCount()} {...chip} />;
-}
+const QUEUES = { bookings: BookingQueue, jobs: JobQueue, reviews: ReviewQueue };
 
 export function ConsoleScreen(): ReactElement {
-  const [shown, setShown] = useState(queues[0]);
+  const [shown, setShown] = useState<keyof typeof QUEUES>('bookings');
+  const Queue = QUEUES[shown];
+  const options = [
+    { value: 'bookings', label: t('menu.Bookings'), count: useWaitingBookingCount() },
+    { value: 'jobs', label: t('maintenance.title'), count: useJobCount() },
+    { value: 'reviews', label: t('properties.all'), count: useWaitingReviewCount() },
+  ] as const;
   return (
     <Screen
       list
@@ -24,20 +24,9 @@ export function ConsoleScreen(): ReactElement {
       subtitle={t('contracts.consoleHint')}
       greeting={useUser().name}
       actions={[useNoticesAction()]}
-      toolbar={
-        <Row wrap role="radiogroup">
-          {queues.map((queue) => (
-            <QueueTab
-              key={queue.label}
-              queue={queue}
-              chosen={queue === shown}
-              onPress={() => setShown(queue)}
-            />
-          ))}
-        </Row>
-      }
+      toolbar={<FilterChips options={options} value={shown} onChange={setShown} />}
     >
-      <shown.List />
+      <Queue />
     </Screen>
   );
 }

@@ -1,10 +1,16 @@
-import type { Deletion } from '@housing/domain';
+import { isolateCode, type Deletion } from '@housing/domain';
 import { useState, type ReactElement } from 'react';
-import { Button, ConfirmSheet, ListCard, PagedList, Row, Screen } from '@/components';
+import { Button, ConfirmSheet, ListCard, Note, PagedList, Row, Screen } from '@/components';
 import { useToday } from '@/hooks';
 import { t } from '@/i18n';
+import { showToast } from '@/services/toast';
 import { useCompleteDeletion, useDeletions } from '../api';
 import { SuccessorSheet } from '../components/SuccessorSheet';
+
+/** Someone who never chose a role has given no name. */
+function nameOf({ id, name }: Deletion): string {
+  return name || isolateCode(`#${id}`);
+}
 
 export function DeletionsScreen(): ReactElement {
   const today = useToday();
@@ -15,12 +21,18 @@ export function DeletionsScreen(): ReactElement {
     <Screen list title={t('menu.Deletions')}>
       <PagedList
         query={useDeletions()}
-        empty={{ icon: 'trash-outline', title: t('deletion.none') }}
+        empty={{ icon: 'trash-outline', title: t('deletion.none'), hint: t('deletion.noneHint') }}
         renderItem={(deletion) => (
           <ListCard
             icon="person"
-            title={deletion.name || t(`accounts.role.${deletion.role}`)}
-            subtitle={deletion.companyName ?? t(`accounts.role.${deletion.role}`)}
+            title={nameOf(deletion)}
+            subtitle={t(`accounts.role.${deletion.role}`)}
+            facts={[
+              deletion.companyName !== null && {
+                icon: 'briefcase-outline',
+                text: deletion.companyName,
+              },
+            ]}
             pill={{
               tone: deletion.dueOn <= today ? 'bad' : 'neutral',
               label: t('deletion.due', { dueOn: deletion.dueOn }),
@@ -51,12 +63,17 @@ export function DeletionsScreen(): ReactElement {
       {toErase && (
         <ConfirmSheet
           danger
-          title={t('deletion.complete')}
+          title={t('deletion.completeFor', { name: nameOf(toErase) })}
           message={t('deletion.completeMessage')}
           confirmLabel={t('deletion.complete')}
           onConfirm={() => complete.send({ id: toErase.id })}
           onClose={() => setToErase(undefined)}
-        />
+          onDone={() => showToast(t('deletion.completed'))}
+        >
+          {toErase.needsSuccessor && (
+            <Note tone="caution" icon="warning" message={t('deletion.noSuccessor')} />
+          )}
+        </ConfirmSheet>
       )}
     </Screen>
   );

@@ -5,13 +5,12 @@ import {
   type CertificateFilter,
 } from '@housing/domain';
 import { useState, type ReactElement } from 'react';
-import { ListCard, Note, PagedList, SelectionBar, Sheet, Column } from '@/components';
+import { Column, ListCard, Note, PagedList, SelectAll, SelectionBar, Sheet } from '@/components';
 import type { Selection } from '@/hooks';
 import { format, t } from '@/i18n';
 import { useCertificateIds, useCertificates, useCertificatesPdf } from '../api';
 import { CertificateFacts, placeFacts } from './CertificateFacts';
 import { FileButtons } from './FileButtons';
-import { SelectAll } from './SelectAll';
 
 export function PrintBar({ selection: { ids, clear } }: { selection: Selection }): ReactElement {
   const pdf = useCertificatesPdf();

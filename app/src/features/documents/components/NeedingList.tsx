@@ -1,12 +1,11 @@
 import type { Skipped } from '@housing/domain';
 import { useState, type ReactElement } from 'react';
-import { Button, ListCard, PagedList, SelectionBar, SkippedSheet } from '@/components';
+import { Button, ListCard, PagedList, SelectAll, SelectionBar, SkippedSheet } from '@/components';
 import type { Selection } from '@/hooks';
 import { format, t } from '@/i18n';
 import { showToast } from '@/services/toast';
 import { useIssue, useNeeding, useNeedingIds } from '../api';
 import { placeFacts } from './CertificateFacts';
-import { SelectAll } from './SelectAll';
 
 export function IssueBar({ selection }: { selection: Selection }): ReactElement {
   const { run, isSending } = useIssue();

@@ -1,4 +1,4 @@
-import { isolateCode, type WorkerHome } from '@housing/domain';
+import { isolateCode, isolateName, type WorkerHome } from '@housing/domain';
 import type { ReactElement } from 'react';
 import {
   Button,
@@ -16,6 +16,7 @@ import {
   Section,
   Text,
 } from '@/components';
+import { whereText } from '@/features/properties/components/propertyTexts';
 import { useUser } from '@/hooks';
 import { format, t } from '@/i18n';
 import { openMap } from '@/services/openMap';
@@ -38,7 +39,8 @@ function BedCard({ stay }: { stay: Stay }): ReactElement {
         <IconTile icon="business" />
         <Column gap="none" grow>
           <Text variant="strong">{stay.propertyName}</Text>
-          <Text variant="detail">{stay.address}</Text>
+          <Text variant="detail">{isolateName(stay.address)}</Text>
+          <Text variant="detail">{whereText(stay)}</Text>
         </Column>
       </Row>
       <Button

@@ -16,4 +16,5 @@ export const useSubmitProperty = defineMutation(propertyCalls.submit);
 export const useRenewLicence = defineMutation(propertyCalls.renewLicence);
 export const useApproveProperty = defineMutation(propertyCalls.approve);
 export const useRejectProperty = defineMutation(propertyCalls.reject);
+export const useRemovePrice = defineMutation(propertyCalls.removePrice);
 export const useSetPrice = defineMutation(propertyCalls.setPrice);

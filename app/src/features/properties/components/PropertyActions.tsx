@@ -1,6 +1,7 @@
-import type { Property } from '@housing/domain';
+import { isEditable, licenceState, type Property } from '@housing/domain';
 import { useState, type ReactElement } from 'react';
-import { Button, ErrorStrip, Row } from '@/components';
+import { Button, ErrorStrip, Row, type ButtonProps } from '@/components';
+import { useToday } from '@/hooks';
 import { t } from '@/i18n';
 import { go } from '@/navigation/go';
 import { showToast } from '@/services/toast';
@@ -35,14 +36,15 @@ function DraftActions({ property: { id } }: ActionsProps): ReactElement {
 
 export function OwnerActions({ property }: ActionsProps): ReactElement {
   const [isRenewing, setIsRenewing] = useState(false);
-  if (property.status === 'draft' || property.status === 'rejected') {
+  const isDue = licenceState(property.licenceExpiry, useToday()) !== 'valid' && !property.renewalNo;
+  if (isEditable(property.status)) {
     // A refusal is forgotten once the expiry that caused it has been changed.
     return <DraftActions key={property.licenceExpiry} property={property} />;
   }
   return (
     <>
       <Button
-        kind="tonal"
+        kind={isDue ? 'primary' : 'tonal'}
         label={t('properties.renewLicence')}
         onPress={() => setIsRenewing(true)}
       />
@@ -57,17 +59,24 @@ export function StaffActions({ property }: ActionsProps): ReactElement {
   const approval = useApproveProperty();
   const close = (): void => setSheet(undefined);
   async function approve(): Promise<void> {
-    if (await approval.run({ id })) showToast(t('properties.approved'));
+    if (await approval.run({ id }))
+      showToast(t(renewalNo ? 'properties.licenceAccepted' : 'properties.approved'));
   }
+  const pricing: ButtonProps = {
+    icon: 'pricetag-outline',
+    label: t('properties.setPrice'),
+    onPress: () => setSheet('price'),
+  };
+  const approving: ButtonProps = {
+    label: t(renewalNo ? 'properties.acceptLicence' : 'properties.publish'),
+    busy: approval.isSending,
+    onPress: approve,
+  };
+  const isWaiting = status === 'review' || renewalNo !== null;
   return (
     <>
-      <Button
-        kind={price ? 'tonal' : 'primary'}
-        icon="pricetag-outline"
-        label={t('properties.setPrice')}
-        onPress={() => setSheet('price')}
-      />
-      {(status === 'review' || renewalNo !== null) && (
+      {(price || !isWaiting) && <Button kind="tonal" {...pricing} />}
+      {isWaiting && (
         <Row>
           <Button
             grow
@@ -75,13 +84,7 @@ export function StaffActions({ property }: ActionsProps): ReactElement {
             label={t('properties.reject')}
             onPress={() => setSheet('reject')}
           />
-          <Button
-            grow
-            kind={price ? 'primary' : 'tonal'}
-            label={t(renewalNo ? 'properties.acceptLicence' : 'properties.publish')}
-            busy={approval.isSending}
-            onPress={approve}
-          />
+          <Button grow {...(price ? approving : pricing)} />
         </Row>
       )}
       {sheet === 'price' && <PriceSheet property={property} onClose={close} />}

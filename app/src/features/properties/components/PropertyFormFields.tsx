@@ -1,5 +1,5 @@
 import { amenitySchema, pinSchema, type Amenity, type City, type Pin } from '@housing/domain';
-import type { ReactElement } from 'react';
+import { useEffect, type ReactElement } from 'react';
 import { useWatch } from 'react-hook-form';
 import {
   Chip,
@@ -38,9 +38,20 @@ function PinFields({ form }: PropertyFormProps): ReactElement {
     control: form.control,
     name: ['city', 'lat', 'lon'],
   });
+  const { setValue, setFocus } = form;
+  // Maps apps copy a place as one text: "24.6553, 46.8381".
+  useEffect(() => {
+    const [, north, east] =
+      /^\(?(\S+[.٫]\S+?)\s*[,،]\s*(\S+[.٫]\S{2,}?)\)?$/.exec(String(lat).trim()) ?? [];
+    if (!north || !east) return;
+    setValue('lat', north);
+    setValue('lon', east);
+    // If the pair is being typed, its remaining digits belong there.
+    setFocus('lon');
+  }, [lat, setValue, setFocus]);
   function move(pin: Pin): void {
-    form.setValue('lat', pin.lat, { shouldDirty: true });
-    form.setValue('lon', pin.lon, { shouldDirty: true });
+    setValue('lat', pin.lat, { shouldDirty: true });
+    setValue('lon', pin.lon, { shouldDirty: true });
     form.clearErrors(['lat', 'lon']);
   }
   return (

@@ -1,8 +1,26 @@
-import { isolateCode, isolateName, type Price, type PropertyDescription } from '@housing/domain';
+import {
+  isolateCode,
+  isolateName,
+  type Day,
+  type Price,
+  type PropertyDescription,
+} from '@housing/domain';
 import type { ReactElement } from 'react';
-import { ActionRow, Card, Fact, FactRow, Grid, Note, Rows, Section } from '@/components';
+import {
+  ActionRow,
+  Card,
+  Fact,
+  FactRow,
+  Grid,
+  Note,
+  Rows,
+  Section,
+  type ButtonProps,
+} from '@/components';
+import { useUser } from '@/hooks';
 import { format, t } from '@/i18n';
 import { openMap } from '@/services/openMap';
+import { useRemovePrice } from '../api';
 import { PinMap } from './PinMap';
 import { PriceLines } from './PriceLines';
 
@@ -10,7 +28,16 @@ interface SectionsProps {
   property: PropertyDescription & { price: Price | null };
 }
 
-function PriceSection({ property: { price, comingPrices } }: SectionsProps): ReactElement | null {
+function PriceSection({ property }: SectionsProps): ReactElement | null {
+  const { id, price, comingPrices } = property;
+  const isStaff = useUser().role === 'staff';
+  const removal = useRemovePrice();
+  const removing = (effectiveFrom: Day): ButtonProps => ({
+    kind: 'outline',
+    label: t('common.remove'),
+    busy: removal.isSending,
+    onPress: () => void removal.run({ id, effectiveFrom }),
+  });
   if (!price && comingPrices.length === 0) return null;
   return (
     <Section title={t('properties.price')}>
@@ -21,7 +48,11 @@ function PriceSection({ property: { price, comingPrices } }: SectionsProps): Rea
       )}
       <Fact icon="checkmark-circle" ink="good" text={t('properties.nothingElse')} />
       {comingPrices.map(({ effectiveFrom: day, perBedHalalas }) => (
-        <Note key={day} message={t('properties.comingPrice', { day, price: perBedHalalas })} />
+        <Note
+          key={day}
+          message={t('properties.comingPrice', { day, price: perBedHalalas })}
+          action={isStaff ? removing(day) : undefined}
+        />
       ))}
     </Section>
   );
@@ -78,7 +109,7 @@ export function PropertySections({ property }: SectionsProps): ReactElement {
                   rooms: t('common.rooms', { count: roomCount }),
                   beds: t('common.beds', { count: bedsPerRoom }),
                 })}
-                value={t('properties.freeCount', { count: freeBeds })}
+                value={t('properties.freeCount', { number: format.number(freeBeds) })}
               />
             ))}
           </Rows>

@@ -1,4 +1,6 @@
 import {
+  isolateName,
+  isPublished,
   licenceState,
   percentOf,
   type Day,
@@ -7,9 +9,9 @@ import {
   type PropertyStatus,
 } from '@housing/domain';
 import type { ReactElement } from 'react';
-import { Card, Figures, ListCard, Note, Row, StatusPill, type PillProps } from '@/components';
+import { Card, Fact, Figures, ListCard, Note, Row, StatusPill, type PillProps } from '@/components';
 import { useToday } from '@/hooks';
-import { t } from '@/i18n';
+import { format, t } from '@/i18n';
 import { go } from '@/navigation/go';
 import type { Tone } from '@/theme';
 import { whereText } from './propertyTexts';
@@ -45,6 +47,7 @@ function licenceWarning(
 export function PropertyCard({ property }: { property: PropertyRow }): ReactElement {
   const { id, bookedBeds, bedCount, openRequests } = property;
   const warning = licenceWarning(property, useToday());
+  const isLet = isPublished(property.status);
   const beds = t('common.beds', { count: bedCount });
   return (
     <ListCard
@@ -52,10 +55,13 @@ export function PropertyCard({ property }: { property: PropertyRow }): ReactElem
       title={property.name}
       subtitle={whereText(property)}
       pill={statusPill(property)}
-      needsAction={Boolean(warning)}
+      needsAction={Boolean(warning) && property.renewalNo === null}
       facts={[
-        { icon: 'bed-outline', text: t('properties.bedsLet', { booked: bookedBeds, beds }) },
-        bookedBeds > 0 && {
+        {
+          icon: 'bed-outline',
+          text: isLet ? t('properties.bedsLet', { booked: format.number(bookedBeds), beds }) : beds,
+        },
+        isLet && {
           icon: 'pulse',
           text: t('properties.occupancyOf', { percent: occupancyText(property) }),
         },
@@ -81,23 +87,40 @@ export function PropertyStanding({ property }: { property: Property }): ReactEle
   return (
     <>
       <Card>
-        <Row>
+        <Row justify="space-between">
           <StatusPill {...statusPill(property)} />
+          <Fact icon="bed-outline" text={t('common.beds', { count: property.bedCount })} />
         </Row>
-        <Figures
-          figures={[
-            { label: t('properties.beds'), value: property.bedCount },
-            { label: t('properties.bedsLetLabel'), value: property.bookedBeds },
-            { label: t('properties.occupancy'), value: occupancyText(property), ink: 'brand' },
-          ]}
-        />
+        {isPublished(status) && (
+          <Figures
+            figures={[
+              { label: t('properties.bedsLetLabel'), value: property.bookedBeds },
+              { label: t('properties.freeBeds'), value: property.freeBeds },
+              { label: t('properties.occupancy'), value: occupancyText(property), ink: 'brand' },
+            ]}
+          />
+        )}
       </Card>
       {status === 'draft' && <Note message={t('properties.draftHint')} />}
       {rejectReason && (
-        <Note tone="bad" title={t('properties.rejectedBecause')} message={rejectReason} />
+        <Note
+          tone="bad"
+          title={t(
+            status === 'rejected'
+              ? 'properties.rejectedBecause'
+              : 'properties.renewalRejectedBecause',
+          )}
+          message={isolateName(rejectReason)}
+        />
       )}
-      {warning && <Note tone={warning.tone} icon="warning" message={warning.text} />}
-      {status === 'suspended' && <Note tone="caution" message={t('properties.suspendedHint')} />}
+      {warning && (
+        <Note
+          tone={warning.tone}
+          icon="warning"
+          title={warning.text}
+          message={t(`properties.licenceHint.${isPublished(status) ? status : 'unpublished'}`)}
+        />
+      )}
       {renewalNo && renewalExpiry && (
         <Note
           title={t('properties.renewalWaiting')}

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
-import { PagedList, type EmptyStateProps } from '@/components';
+import { PagedList, Shortcut, type EmptyStateProps } from '@/components';
 import { t } from '@/i18n';
+import { go } from '@/navigation/go';
 import { useProperties } from '../api';
 import { PropertyCard } from './PropertyStanding';
 
@@ -14,6 +15,19 @@ export function useWaitingReviewCount(): number | undefined {
   return useProperties({ queue: 'review' }).data?.queues.review;
 }
 
+/** Leads to the properties whose licence has expired or soon will. */
+function LicencesDue({ count = 0 }: { count?: number }): ReactElement | null {
+  if (count === 0) return null;
+  return (
+    <Shortcut
+      icon="warning"
+      tone="caution"
+      title={t('properties.licencesDue', { count })}
+      onPress={() => go.to('Properties', { queue: 'licence' })}
+    />
+  );
+}
+
 /** New properties and renewed licences that wait for staff. */
 export function ReviewQueue(): ReactElement {
   const waiting = useProperties({ queue: 'review' });
@@ -21,6 +35,7 @@ export function ReviewQueue(): ReactElement {
     <PagedList
       query={waiting}
       empty={nothingWaiting}
+      header={<LicencesDue count={waiting.data?.queues.licence} />}
       renderItem={(property) => <PropertyCard property={property} />}
     />
   );

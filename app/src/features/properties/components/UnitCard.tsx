@@ -13,16 +13,15 @@ import {
   Text,
 } from '@/components';
 import { format, t } from '@/i18n';
-import { go } from '@/navigation/go';
 import { radius } from '@/theme';
 import { photoPath, ratingText, whereText } from './propertyTexts';
 
 const COVER_SIZE = 84;
 
-export function UnitCard({ unit }: { unit: UnitRow }): ReactElement {
-  const { id, name, coverPhotoId, freeBeds, genderDesignation } = unit;
+export function UnitCard({ unit, onPress }: { unit: UnitRow; onPress: () => void }): ReactElement {
+  const { name, coverPhotoId, freeBeds, genderDesignation } = unit;
   return (
-    <Card padding="md" gap="sm" onPress={() => go.to('Unit', { id })}>
+    <Card padding="md" gap="sm" onPress={onPress}>
       <Row gap="md">
         {coverPhotoId ? (
           <ApiImage path={photoPath(coverPhotoId, true)} label="" style={styles.cover} />
@@ -60,7 +59,9 @@ export function UnitCard({ unit }: { unit: UnitRow }): ReactElement {
           icon="bed"
           tone={freeBeds > 0 ? 'brand' : 'neutral'}
           label={
-            freeBeds > 0 ? t('properties.freeCount', { count: freeBeds }) : t('properties.full')
+            freeBeds > 0
+              ? t('properties.freeCount', { number: format.number(freeBeds) })
+              : t('properties.full')
           }
         />
       </Row>

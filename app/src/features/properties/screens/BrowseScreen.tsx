@@ -1,7 +1,8 @@
-import type { UnitFilter } from '@housing/domain';
+import type { UnitFilter, UnitRow } from '@housing/domain';
 import { useState, type ReactElement } from 'react';
 import { IconButton, Note, PagedList, Row, Screen, Text, type EmptyStateProps } from '@/components';
 import { t } from '@/i18n';
+import { go } from '@/navigation/go';
 import { useUnits } from '../api';
 import { UnitCard } from '../components/UnitCard';
 import { UnitFilterSheet } from '../components/UnitFilterSheet';
@@ -13,6 +14,10 @@ function describeFilter({ city, beds, gender, maxPriceHalalas: price }: UnitFilt
     gender && t(`common.housingFor.${gender}`),
     price && t('properties.upTo', { price }),
   ].filter((part) => typeof part === 'string');
+}
+
+function openUnit({ id, freeBeds }: UnitRow, { beds }: UnitFilter): void {
+  go.to('Unit', beds ? { id, bedCount: Math.min(beds, freeBeds) } : { id });
 }
 
 export function BrowseScreen(): ReactElement {
@@ -60,7 +65,7 @@ export function BrowseScreen(): ReactElement {
             />
           )
         }
-        renderItem={(unit) => <UnitCard unit={unit} />}
+        renderItem={(unit) => <UnitCard unit={unit} onPress={() => openUnit(unit, filter)} />}
       />
       {isFiltering && (
         <UnitFilterSheet

@@ -23,18 +23,18 @@ export function PropertiesScreen({ route: { params } }: ScreenProps<'Properties'
   const isOwner = useUser().role === 'owner';
   const [queue, setQueue] = useState(params?.queue);
   const properties = useProperties({ queue });
-  const queues = QUEUES.map((value) => ({
-    value,
-    label: t(`properties.queue.${value}`),
-    count: properties.data?.queues[value],
-  }));
+  const counts = properties.data?.queues;
+  // An owner is offered only the queues that hold something.
+  const queues = QUEUES.filter((value) => !isOwner || value === queue || counts?.[value]).map(
+    (value) => ({ value, label: t(`properties.queue.${value}`), count: counts?.[value] }),
+  );
   return (
     <Screen
       list
       title={t(isOwner ? 'properties.mine' : 'properties.all')}
       add={isOwner ? add : undefined}
       toolbar={
-        !isOwner && (
+        queues.length > 0 && (
           <FilterChips<PropertyQueue | undefined>
             options={[{ value: undefined, label: t('common.all') }, ...queues]}
             value={queue}

@@ -31,7 +31,7 @@ export function UnitScreen({ route: { params } }: ScreenProps<'Unit'>): ReactEle
           <Button
             label={t('contracts.bookBeds')}
             blockedBecause={whyNotBookable(query.data)}
-            onPress={() => go.to('BookBeds', { id })}
+            onPress={() => go.to('BookBeds', params)}
           />
         )
       }

@@ -10,7 +10,8 @@ import { UnitScreen } from './UnitScreen';
 declare module '@/navigation/params' {
   interface ScreenParams {
     Browse: undefined;
-    Unit: { id: Id };
+    /** `bedCount` goes on to the booking form. */
+    Unit: { id: Id; bedCount?: number };
     Properties: { queue?: PropertyQueue } | undefined;
     Property: { id: Id };
     AddProperty: undefined;
