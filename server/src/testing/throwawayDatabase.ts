@@ -2,6 +2,7 @@ import { randomBytes } from 'node:crypto';
 import { connectToServer, type Database } from '../platform/database/connect';
 import { openInMemory } from '../platform/database/embedded';
 import { migrate } from '../platform/database/migrate';
+import { blankDataFolder } from './blankDataFolder';
 
 export const postgresUrl = process.env.TEST_DATABASE_URL;
 
@@ -28,7 +29,9 @@ async function openOnServer(adminUrl: string): Promise<Database> {
 
 /** In memory, or on the PostgreSQL server that TEST_DATABASE_URL names. Closing discards it. */
 export async function openThrowawayDatabase(): Promise<Database> {
-  const database = await (postgresUrl ? openOnServer(postgresUrl) : openInMemory());
+  const database = await (postgresUrl
+    ? openOnServer(postgresUrl)
+    : openInMemory(await blankDataFolder()));
   await migrate(database.db);
   return database;
 }
