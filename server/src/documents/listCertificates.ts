@@ -9,12 +9,12 @@ import {
   type PlacedWorker,
 } from '@housing/domain';
 import { sql, type SelectQueryBuilder } from 'kysely';
+import { z } from 'zod';
 import type { Work } from '../platform/context';
 import { readCursor, toPage } from '../platform/database/paging';
 import type { Tables } from '../platform/database/tables';
 import {
   certificateColumns,
-  detailOf,
   matchesSearch,
   placedWorkerColumns,
   visibleCertificates,
@@ -54,29 +54,35 @@ export async function listCertificateIds(
   return { ids: rows.map(({ id }) => id) };
 }
 
+/** In the order of the assignments' index, so that a page costs the same however many wait. */
 function needing(
   { db, today }: Work,
   { search }: Search,
 ): SelectQueryBuilder<Tables, 'assignments', object> {
+  const licensed = sql<Id>`any(array(
+    select id from contracts
+    where is_active and (select licence_expiry from properties where id = property_id) > ${today}
+  ))`;
   return db
     .selectFrom('assignments')
+    .where('contractId', '=', licensed)
     .where('endedAt', 'is', null)
-    .where(sql<boolean>`not exists (select from certificates where assignment_id = assignments.id)`)
-    .where(detailOf('properties', 'licenceExpiry'), '>', today)
+    .where(sql`(select id from certificates where assignment_id = assignments.id)`, 'is', null)
     .where(matchesSearch(search))
-    .orderBy('workerId');
+    .orderBy(sql`contract_id, ended_at, worker_id`);
 }
 
 export async function listNeeding(
   work: Work,
   input: Search & PageInput,
 ): Promise<Page<PlacedWorker>> {
+  const after = readCursor(input, z.tuple([idSchema, idSchema])) ?? ['0', '0'];
   const rows = await needing(work, input)
-    .select(placedWorkerColumns)
-    .where('workerId', '>', readCursor(input, idSchema) ?? '0')
+    .select([...placedWorkerColumns, 'contractId'])
+    .where(sql<boolean>`(contract_id, worker_id) > (${sql.join(after)})`)
     .limit(input.limit + 1)
     .execute();
-  return toPage(rows, input, ({ workerId }) => workerId);
+  return toPage(rows, input, ({ contractId, workerId }) => [contractId, workerId]);
 }
 
 export async function listNeedingIds(work: Work, search: Search): Promise<{ ids: Id[] }> {

@@ -1,6 +1,7 @@
 import type { Id, Price, PropertyDescription } from '@housing/domain';
 import { sql, type Expression, type RawBuilder } from 'kysely';
 import type { Work } from '../platform/context';
+import { isAmong } from '../platform/database/expressions';
 import { notFound } from '../platform/refusal';
 import { isVisibleTo, type Viewer } from './access';
 import { comingPrices, priceOn } from './prices';
@@ -24,25 +25,20 @@ export function ratingOf(propertyId: Expression<Id>): RawBuilder<PropertyDescrip
   )`;
 }
 
-/** Grouped rather than joined, so that no plan can compare every bed with every other. */
 async function roomSizesOf({ db }: Work, id: Id): Promise<PropertyDescription['roomSizes']> {
+  const taken = sql<Id>`
+    select bed_id from contract_beds where property_id = ${id} and released_at is null`;
   const { rows } = await sql<PropertyDescription['roomSizes'][number]>`
-    select size as beds_per_room, (count(*) / size)::int as room_count,
-      (count(*) filter (where is_free))::int as free_beds
+    select bed_count as beds_per_room, count(*)::int as room_count, sum(free)::int as free_beds
     from (
-      select count(*) over (partition by room_id)::int as size, is_free
-      from (
-        select max(room_id) as room_id, not bool_or(is_taken) as is_free
-        from (
-          select id, room_id, out_of_service as is_taken from beds where property_id = ${id}
-          union all
-          select bed_id, null, true from contract_beds
-          where property_id = ${id} and released_at is null
-        ) as marks
-        group by id
-      ) as states
-    ) as sized
-    group by size order by size
+      select max(bed_count) as bed_count, sum(free) as free from (
+        select id as room_id, bed_count, 0 as free from rooms where property_id = ${id}
+        union all
+        select room_id, null, 1 from beds
+        where property_id = ${id} and not out_of_service and not ${isAmong('id', taken)}
+      ) marks group by room_id
+    ) sized
+    group by bed_count order by bed_count
   `.execute(db);
   return rows;
 }

@@ -25,5 +25,5 @@ create unique index one_assignment_per_bed
   on assignments (bed_id, ended_at, (case when ended_at is not null then id end)) nulls not distinct;
 create unique index one_assignment_per_worker
   on assignments (worker_id, ended_at, (case when ended_at is not null then id end)) nulls not distinct;
-create index assignments_contract on assignments (contract_id, ended_at);
+create index assignments_contract on assignments (contract_id, ended_at, worker_id);
 `;
