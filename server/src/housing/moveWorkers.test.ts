@@ -4,6 +4,7 @@ import {
   dashboardCalls,
   type Id,
   occupancyCalls,
+  unitCalls,
   workerCalls,
 } from '@housing/domain';
 import { beforeEach, expect, test } from 'vitest';
@@ -193,7 +194,7 @@ test('marking as left frees the bed, checks out and archives', async () => {
 });
 
 test('releasing 40 of 200 and giving back their beds: 80% in July, 100% of 160 in August', async () => {
-  const { workerIds, contractId: id } = await housedCrew(server, company, 200);
+  const { workerIds, propertyId, contractId: id } = await housedCrew(server, company, 200);
   await checkIn(workerIds);
   await server.travelTo(at('07-15'));
   const { bedIds } = await company.call(release, { workerIds: workerIds.slice(0, 40) });
@@ -203,8 +204,9 @@ test('releasing 40 of 200 and giving back their beds: 80% in July, 100% of 160 i
     await server.travelTo(at(time));
     const { bookedBeds, occupancyPercent } = await company.call(dashboardCalls.show);
     const { monthlyTotalHalalas } = await company.call(contractCalls.show, { id });
-    return [bookedBeds, occupancyPercent, monthlyTotalHalalas];
+    const { freeBeds } = await company.call(unitCalls.show, { id: propertyId });
+    return [bookedBeds, occupancyPercent, monthlyTotalHalalas, freeBeds];
   }
-  expect(await figuresAt('07-31 23:59')).toEqual([200, 80, 11_000_000]);
-  expect(await figuresAt('08-01 00:00')).toEqual([160, 100, 8_800_000]);
+  expect(await figuresAt('07-31 23:59')).toEqual([200, 80, 11_000_000, 0]);
+  expect(await figuresAt('08-01 00:00')).toEqual([160, 100, 8_800_000, 40]);
 });

@@ -36,8 +36,9 @@ async function save(outer: Manager, roster: Roster, options: ImportOptions): Pro
     await carryOut(manager, plan.workers);
     return Object.fromEntries(plan.workers.map(({ id, outcome }) => [id, outcome]));
   });
+  if (plan) return plan;
   // A replay finds everyone already saved, and tells what the first request did to each.
-  plan ??= await planFor(outer, roster, options);
+  plan = await planFor(outer, roster, options);
   const workers = plan.workers.flatMap((worker) => {
     const outcome = worker.id && outcomes[worker.id];
     return outcome ? { ...worker, outcome, changes: [] } : [];

@@ -9,6 +9,7 @@ import {
   translate,
   type WorkerFields,
 } from '@housing/domain';
+import { mapInSlices } from '../platform/inSlices';
 import type { Roster } from './roster/readRoster';
 import type { ListedWorker } from './roster/rows';
 import type { StoredWorker } from './storeWorkers';
@@ -23,12 +24,22 @@ export interface ImportPlan {
 }
 
 function planNew(listed: ListedWorker, options: ImportOptions): PlannedWorker | MessageCode {
-  const { name, nationality } = listed;
+  const { name, idNumber, nationality, phone, crew } = listed;
   const gender = listed.gender ?? options.gender;
   if (!name) return 'rowNameMissing';
   if (!nationality) return 'rowNationalityMissing';
   if (!gender) return 'rowGenderMissing';
-  return { ...listed, name, nationality, gender, id: null, outcome: 'new', changes: [] };
+  return {
+    name,
+    idNumber,
+    nationality,
+    gender,
+    phone,
+    crew,
+    id: null,
+    outcome: 'new',
+    changes: [],
+  };
 }
 
 function planKnown(
@@ -48,20 +59,20 @@ function planKnown(
 }
 
 /** What importing would do to each row, given the workers that the company already has. */
-export function planImport(
+export async function planImport(
   roster: Roster,
   known: Map<string, StoredWorker>,
   options: ImportOptions,
   language: Language,
-): ImportPlan {
+): Promise<ImportPlan> {
   const plan: ImportPlan = { workers: [], refused: [...roster.refused], withoutGender: 0 };
-  for (const { place, worker } of roster.accepted) {
+  await mapInSlices(roster.accepted, ({ place, worker }) => {
     const stored = known.get(worker.idNumber);
     const planned = stored ? planKnown(worker, stored, options) : planNew(worker, options);
     if (typeof planned !== 'string') plan.workers.push(planned);
     else plan.refused.push({ ...place, message: translate(language, planned) });
     if (planned === 'rowGenderMissing') plan.withoutGender++;
-  }
+  });
   plan.refused.sort((a, b) => (a.sheet ?? '').localeCompare(b.sheet ?? '') || a.row - b.row);
   return plan;
 }

@@ -2,6 +2,7 @@ import { type Id, searchForm, type WorkerFields } from '@housing/domain';
 import { sql } from 'kysely';
 import type { Work } from '../platform/context';
 import { tableOf } from '../platform/database/expressions';
+import { mapInSlices } from '../platform/inSlices';
 
 export type StoredWorker = WorkerFields & { id: Id; archived: boolean; housed: boolean };
 
@@ -24,7 +25,7 @@ export function searchNameOf(name: string): string {
 function withSearchName<Worker extends WorkerFields>(
   worker: Worker,
 ): Worker & { searchName: string } {
-  return { ...worker, searchName: searchNameOf(worker.name) };
+  return { searchName: searchNameOf(worker.name), ...worker };
 }
 
 /** The company's workers who have these ID numbers, by ID number, those who left included. */
@@ -54,12 +55,13 @@ export async function insertWorkers(
   companyId: Id,
   workers: WorkerFields[],
 ): Promise<Id[]> {
+  const added = tableOf(await mapInSlices(workers, withSearchName), COLUMN_TYPES);
   const rows = await db
     .insertInto('workers')
     .columns([...COLUMNS, 'companyId', 'createdAt'])
     .expression(
       db
-        .selectFrom(tableOf(workers.map(withSearchName), COLUMN_TYPES).as('added'))
+        .selectFrom(added.as('added'))
         .select(COLUMNS)
         .select([sql`${companyId}::bigint`.as('companyId'), sql`${now}::timestamptz`.as('now')]),
     )
