@@ -1,12 +1,19 @@
-import { checkInput, staffCalls, translate } from '@housing/domain';
+import fs from 'node:fs';
+import { checkInput, staffCalls } from '@housing/domain';
 import { enrolStaff } from '../accounts/staff';
+import { systemClock } from '../platform/clock';
 import { inTransaction } from '../platform/context';
-import { Refusal } from '../platform/refusal';
 import { createRemoteSender } from '../platform/senders/remoteSender';
 import { terminalSender } from '../platform/senders/sender';
 import { backUp } from '../runtime/backup/backUp';
-import { restore } from '../runtime/backup/restore';
-import { openStore, type Store } from '../runtime/openStore';
+import { readBackup, restore } from '../runtime/backup/restore';
+import {
+  connectStore,
+  describeStore,
+  embeddedFolder,
+  openStore,
+  workIn,
+} from '../runtime/openStore';
 import { runServer } from '../runtime/runServer';
 import { readSettings } from '../runtime/settings';
 
@@ -27,33 +34,35 @@ export function serve(): Promise<void> {
   return runServer(settings, { sampleData: false, sender });
 }
 
-async function withRealStore(use: (store: Store) => Promise<unknown>): Promise<void> {
-  const store = await openStore(readSettings(process.env), false);
-  try {
-    await use(store);
-  } catch (error) {
-    throw error instanceof Refusal ? new Error(translate('en', error.code)) : error;
-  } finally {
-    await store.database.close();
-  }
-}
-
 export async function addLead(options: object): Promise<void> {
   const { value, fields } = checkInput(staffCalls.add.input, { ...options, isLead: true }, 'en');
   if (fields) {
     const problems = Object.entries(fields).map(([name, message]) => `--${name}: ${message}`);
     throw new Error(problems.join('\n'));
   }
-  await withRealStore(({ work }) => inTransaction(work, (open) => enrolStaff(open, value)));
-  console.log(`${value.name} can now sign in as a staff lead.`);
+  const settings = readSettings(process.env);
+  const store = await openStore(settings, false);
+  await inTransaction(workIn(store, systemClock.now()), (work) => enrolStaff(work, value)).finally(
+    store.database.close,
+  );
+  console.log(`${value.name} is now a staff lead in ${describeStore(settings)}.`);
 }
 
 export async function backUpTo(folder: string): Promise<void> {
-  await withRealStore((store) => backUp(store, folder));
-  console.log(`Backed up to ${folder}.`);
+  const settings = readSettings(process.env);
+  // Opening a mistyped folder would make an empty database there.
+  if (!settings.DATABASE_URL && !fs.existsSync(embeddedFolder(settings))) {
+    throw new Error(`There is no ${embeddedFolder(settings)}. Check DATA_DIR and DATABASE_URL.`);
+  }
+  const store = await connectStore(settings);
+  await backUp(store, folder).finally(store.database.close);
+  console.log(`Backed up ${describeStore(settings)} to ${folder}.`);
 }
 
 export async function restoreFrom(folder: string): Promise<void> {
-  await withRealStore((store) => restore(store, folder));
-  console.log(`Restored from ${folder}.`);
+  const settings = readSettings(process.env);
+  const backup = await readBackup(folder);
+  const store = await connectStore(settings);
+  await restore(store, backup).finally(store.database.close);
+  console.log(`Restored ${folder} into ${describeStore(settings)}.`);
 }

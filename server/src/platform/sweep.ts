@@ -1,4 +1,4 @@
-import { addMinutes, midnightAfter, type Instant } from '@housing/domain';
+import { addMinutes, dayOf, midnightAfter, type Instant } from '@housing/domain';
 import { sql } from 'kysely';
 import { inTransaction, workAt, type Resources, type Work } from './context';
 
@@ -13,6 +13,11 @@ export interface TimedRule {
 export interface Sweep {
   /** Waits until nothing is due at this time. Costs no query while nothing is. */
   catchUp: (now: Instant) => Promise<void>;
+  /**
+   * A write that began before midnight may land after every process has made its midnight pass, and
+   * leave a last day that is already over. So its own process runs the rules again before it replies.
+   */
+  afterWrite: (began: Instant, now: Instant) => Promise<void>;
   /** Makes the next `catchUp` run every rule, for when rows or the clock changed behind its back. */
   invalidate: () => void;
 }
@@ -20,8 +25,8 @@ export interface Sweep {
 const SWEEP_LOCK = 1;
 
 /**
- * Another process may add timed work at any moment, but none falls due this soon after it is
- * written, so a pass's forecast holds for this long.
+ * Any process may add timed work at any moment, but apart from midnight no state falls due this
+ * soon after it is written, so a pass's forecast holds for this long.
  */
 const FORECAST_MINUTES = 1;
 
@@ -51,6 +56,9 @@ export function createSweep(resources: Resources, rules: readonly TimedRule[]): 
         pass ??= runRules(workAt(resources, now), rules).finally(() => (pass = undefined));
         quietUntil = await pass;
       }
+    },
+    async afterWrite(began, now) {
+      if (dayOf(began) !== dayOf(now)) await runRules(workAt(resources, now), rules);
     },
     invalidate() {
       quietUntil = '';

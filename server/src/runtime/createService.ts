@@ -1,4 +1,3 @@
-import fs from 'node:fs/promises';
 import { serviceCalls } from '@housing/domain';
 import type { FastifyInstance } from 'fastify';
 import { sql } from 'kysely';
@@ -44,11 +43,21 @@ function serviceRoutes(sampleData: boolean): Route[] {
   return sampleData ? [health, route(serviceCalls.signInAsSample, signInAsSample)] : [health];
 }
 
+function sweepingAfter(served: Route, sweep: Sweep, clock: Clock): Route {
+  if (served.call.method === 'GET') return served;
+  return {
+    ...served,
+    async handle(context, input) {
+      const result = await served.handle(context, input);
+      await sweep.afterWrite(context.now, clock.now());
+      return result;
+    },
+  };
+}
+
 /** Puts the whole server together, ready to listen. */
 export async function createService(options: ServiceOptions): Promise<Service> {
   const { database, filesFolder, clock, sender, sampleData } = options;
-  await fs.mkdir(filesFolder, { recursive: true, mode: 0o700 });
-
   const { db } = database;
   const onError = (error: unknown): void => http.log.error({ err: error }, 'message not sent');
   const dailyCap = { messagesPerDay: options.messagesPerDay ?? DEFAULT_MESSAGES_PER_DAY, isVetted };
@@ -67,7 +76,9 @@ export async function createService(options: ServiceOptions): Promise<Service> {
     return begun;
   };
 
-  const routes = [...serviceRoutes(sampleData), ...allRoutes];
+  const routes = [...serviceRoutes(sampleData), ...allRoutes].map((each) =>
+    sweepingAfter(each, sweep, clock),
+  );
   // With sample data the terminal is where codes are read, so nothing else fills it.
   const logsRequests = !sampleData;
   const http = await createHttpApp({ ...options, routes, gate: { begin, identify }, logsRequests });

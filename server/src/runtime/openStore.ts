@@ -1,5 +1,6 @@
 import fs from 'node:fs/promises';
 import path from 'node:path';
+import type { Instant } from '@housing/domain';
 import { systemClock } from '../platform/clock';
 import { inTransaction, workAt, type Work } from '../platform/context';
 import { connectToServer, type Database } from '../platform/database/connect';
@@ -10,13 +11,47 @@ import type { Settings } from './settings';
 export interface Store {
   database: Database;
   filesFolder: string;
-  work: Work;
 }
 
-async function openDatabase({ DATABASE_URL, DATA_DIR }: Settings): Promise<Database> {
-  if (DATABASE_URL) return connectToServer(DATABASE_URL);
+export function embeddedFolder({ DATA_DIR }: Settings): string {
+  return path.resolve(DATA_DIR, 'database');
+}
+
+/** For messages: a command run with the wrong settings then shows it. It holds no password. */
+export function describeStore({ DATABASE_URL, DATA_DIR }: Settings): string {
+  const folder = path.resolve(DATA_DIR);
+  if (!DATABASE_URL) return folder;
+  const { host, pathname } = new URL(DATABASE_URL);
+  return `${host}${pathname} (files in ${folder})`;
+}
+
+async function openOnServer(url: string): Promise<Database> {
+  const database = connectToServer(url);
+  try {
+    const { rows } = await database.pool.query('show server_encoding');
+    // Any other encoding refuses Arabic, or counts its letters twice.
+    if (rows[0].server_encoding !== 'UTF8') throw new Error("create it with encoding 'UTF8'");
+    return database;
+  } catch (error) {
+    await database.close();
+    const { message, code } = error as NodeJS.ErrnoException;
+    throw new Error(`The database at DATABASE_URL cannot be used: ${message || code}`);
+  }
+}
+
+/** The database as it is, and the files folder. */
+export async function connectStore(settings: Settings): Promise<Store> {
+  const filesFolder = path.resolve(settings.DATA_DIR, 'files');
+  if (settings.DATABASE_URL) {
+    return { filesFolder, database: await openOnServer(settings.DATABASE_URL) };
+  }
   const { openEmbedded } = await import('../platform/database/embedded');
-  return openEmbedded(path.resolve(DATA_DIR, 'database'));
+  return { filesFolder, database: await openEmbedded(embeddedFolder(settings)) };
+}
+
+/** For work outside a server: what it queues is sent when one next runs. */
+export function workIn({ database: { db }, filesFolder }: Store, now: Instant): Work {
+  return workAt({ db, filesFolder, wakeCourier: () => undefined }, now);
 }
 
 /** A database is sample or real for life: sample sign-in must never open real records. */
@@ -34,19 +69,16 @@ async function claim(work: Work, hasSampleData: boolean): Promise<void> {
   throw new Error(`This database holds ${kind} data. Choose another DATA_DIR or DATABASE_URL.`);
 }
 
-/** The migrated database and the files folder, with sample data added on first use if asked. */
+/** The store, migrated and ready for use, with sample data added on first use if asked. */
 export async function openStore(settings: Settings, sampleData: boolean): Promise<Store> {
-  const filesFolder = path.resolve(settings.DATA_DIR, 'files');
-  await fs.mkdir(filesFolder, { recursive: true, mode: 0o700 });
-  const database = await openDatabase(settings);
+  const store = await connectStore(settings);
   try {
-    await migrate(database.db);
-    const resources = { db: database.db, filesFolder, wakeCourier: () => undefined };
-    const work = workAt(resources, systemClock.now());
-    await inTransaction(work, (open) => claim(open, sampleData));
-    return { database, filesFolder, work };
+    await migrate(store.database.db);
+    await fs.mkdir(store.filesFolder, { recursive: true, mode: 0o700 });
+    await inTransaction(workIn(store, systemClock.now()), (work) => claim(work, sampleData));
+    return store;
   } catch (error) {
-    await database.close();
+    await store.database.close();
     throw error;
   }
 }

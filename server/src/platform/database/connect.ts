@@ -38,7 +38,30 @@ export function connect(config: pg.PoolConfig): Database {
   return { db, pool, statementCount: () => statements, close: () => pool.end() };
 }
 
+/**
+ * Compiling a plan costs more than any query here takes. The time limit frees the locks of a
+ * process whose machine has died, which would otherwise stop everyone's bookings for hours.
+ */
+const SESSION_SETTINGS = "set jit = off; set idle_in_transaction_session_timeout = '1min'";
+
 export function connectToServer(connectionString: string): Database {
-  // Compiling a plan costs more than any query here takes.
-  return connect({ connectionString, onConnect: (client) => client.query('set jit = off') });
+  return connect({
+    connectionString,
+    keepAlive: true,
+    keepAliveInitialDelayMillis: 10_000,
+    onConnect: (client) => client.query(SESSION_SETTINGS),
+  });
+}
+
+const NETWORK_CODE = /^(ECONN\w+|EPIPE|ETIMEDOUT|E(HOST|NET)UNREACH|ENOTFOUND|EAI_AGAIN)$/;
+/** The server is starting, stopping or out of connections. */
+const AWAY_STATE = /^(08...|57P0.|53300)$/;
+/** pg gives these no code. */
+const LOST_CONNECTION =
+  /^Connection terminated|not queryable$|^timeout exceeded when trying to connect/;
+
+/** Whether a query failed because the database could not be reached, so that it is worth retrying. */
+export function isDatabaseAway(error: unknown): boolean {
+  const { code = '', message = '' } = error as { code?: string; message?: string };
+  return NETWORK_CODE.test(code) || AWAY_STATE.test(code) || LOST_CONNECTION.test(message);
 }

@@ -1,16 +1,14 @@
 import { translate, type Language, type Problem } from '@housing/domain';
 import type { FastifyReply, FastifyRequest } from 'fastify';
+import { isDatabaseAway } from '../database/connect';
 import { InvalidInput, notFound, Refusal } from '../refusal';
 import { languageOf } from './admit';
 import { MEGABYTE } from './readInput';
 
-/** The codes of a database that is unreachable, starting, stopping or out of connections. */
-const DATABASE_AWAY = /^(ECONNREFUSED|ECONNRESET|08...|57P0.|53300)$/;
-
 /** Fastify's own errors carry a status, as for a body that is too large or not JSON. */
 function asRefusal(error: unknown, request: FastifyRequest): Refusal {
   if (error instanceof Refusal) return error;
-  const { statusCode = 500, code = '' } = error as { statusCode?: number; code?: string };
+  const { statusCode = 500 } = error as { statusCode?: number };
   if (statusCode === 404) return notFound();
   if (statusCode === 413) {
     const megabytes = request.routeOptions.bodyLimit / MEGABYTE;
@@ -18,7 +16,7 @@ function asRefusal(error: unknown, request: FastifyRequest): Refusal {
   }
   if (statusCode === 415) return new Refusal(415, 'requestTypeWrong');
   if (statusCode < 500) return new Refusal(statusCode, 'requestUnreadable');
-  return DATABASE_AWAY.test(code)
+  return isDatabaseAway(error)
     ? new Refusal(503, 'databaseUnavailable')
     : new Refusal(500, 'serverFault');
 }
