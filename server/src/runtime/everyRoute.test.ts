@@ -1,64 +1,86 @@
-import { hasBody, type Call, type Role } from '@housing/domain';
+import { EVERY_ROLE, type Call } from '@housing/domain';
+import { Validator } from '@seriousme/openapi-schema-validator';
 import { expect, it } from 'vitest';
-import { claimAddress } from '../accounts/users';
-import { newCompany, newOwner, newStaff, signIn } from '../testing/accounts';
+import { Client } from '../testing/client';
+import { textOfReply } from '../testing/downloads';
+import { everyAttempt, nameOf } from '../testing/routeTable/attempts';
+import { buildScene } from '../testing/routeTable/scene';
+import { ID_NUMBER_START } from '../testing/routeTable/tenant';
+import { validInputs } from '../testing/routeTable/validCalls';
 import { useTestServer } from '../testing/testServer';
 
 const server = useTestServer();
+const calls = () => server.routes.map(({ call }) => call);
 
-function send(call: Call, token?: string, body = '{}') {
-  const url = call.path.replace(/:\w+/g, '999999');
-  return fetch(server.visitor.url + url, {
-    method: call.method,
-    headers: {
-      ...(token && { authorization: `Bearer ${token}` }),
-      ...(hasBody(call) && { 'content-type': 'application/json' }),
-    },
-    body: hasBody(call) ? body : undefined,
-  });
-}
-
-async function tokensByRole() {
-  const { id } = await claimAddress(server.work(), { email: 'new@example.com' }, 'en');
-  return new Map<Role, string | undefined>([
-    ['newcomer', (await signIn(server, { role: 'newcomer', userId: id })).token],
-    ['company', (await newCompany(server)).token],
-    ['owner', (await newOwner(server)).token],
-    ['staff', (await newStaff(server)).token],
-  ]);
-}
-
-it('refuses every private route to strangers and to each role it does not name', async () => {
-  const tokens = await tokensByRole();
-  const guarded = server.routes.map(({ call }) => call).filter(({ roles }) => roles !== 'public');
-  expect(guarded.length).toBeGreaterThan(10);
-  for (const call of guarded) {
-    expect((await send(call)).status, call.path).toBe(401);
-    expect((await send(call, 'made-up')).status, call.path).toBe(401);
-    for (const [role, token] of tokens) {
-      if (!call.roles.includes(role)) expect((await send(call, token)).status, call.path).toBe(403);
-    }
-  }
-});
-
-it('answers malformed bodies and unknown ids on every route without a server fault', async () => {
-  const tokens = await tokensByRole();
-  for (const { call } of server.routes.filter(
-    ({ call }) => !/sign-out|me.deletion/.test(call.path),
-  )) {
-    const token = [...tokens].find(([role]) => call.roles.includes(role))?.[1];
-    for (const body of ['{}', '{', '[]', 'null', '"text"']) {
-      expect((await send(call, token, body)).status, `${call.path} ${body}`).toBeLessThan(500);
-    }
-  }
-});
-
-it('describes every route in the OpenAPI page', async () => {
-  const { paths }: any = await (await fetch(`${server.visitor.url}/openapi.json`)).json();
-  expect(Object.values(paths).flatMap((path: any) => Object.keys(path))).toHaveLength(
-    server.routes.length,
-  );
+it('is open to the public only for signing in and the health check', () => {
   expect(
-    paths['/companies'].post.requestBody.content['application/json'].schema.required,
-  ).toContain('crNumber');
+    calls()
+      .filter(({ roles }) => roles === 'public')
+      .map(nameOf)
+      .sort(),
+  ).toEqual([
+    'GET /health',
+    'POST /auth/invite',
+    'POST /auth/otp/request',
+    'POST /auth/otp/verify',
+    'POST /demo/sign-in',
+  ]);
+});
+
+it('has no route outside the table, and describes the table in valid OpenAPI', async () => {
+  const mounted = server.http
+    .printRoutes({ commonPrefix: false })
+    .match(/GET|POST|PUT|PATCH|DELETE/g);
+  const outside = ['GET /openapi.json', 'GET /stand-in/outbox', 'PUT /stand-in/clock'];
+  expect(mounted).toHaveLength(calls().length + outside.length);
+
+  const page: any = await (await fetch(`${server.visitor.url}/openapi.json`)).json();
+  expect(await new Validator().validate(page)).toEqual({ valid: true });
+  expect(Object.values(page.paths).flatMap(Object.keys as any)).toHaveLength(calls().length);
+});
+
+it('refuses every other route when signed out, and to each role that it does not name', async () => {
+  const { ours, rewind } = await buildScene(server);
+  const forger = new Client(server.visitor.url, 'made-up');
+  const check = async (client: Client, call: Call, status: number, who: string) => {
+    const refused = await client.send(call, validInputs(call, ours, 'staff')[0]!);
+    expect.soft(refused.status, `${nameOf(call)} as ${who}`).toBe(status);
+  };
+  for (const call of calls().filter(({ roles }) => roles !== 'public')) {
+    await check(server.visitor, call, 401, 'nobody');
+    await check(forger, call, 401, 'a forger');
+    if (call.leadsOnly) await check(ours.technician, call, 403, 'a technician');
+    for (const role of EVERY_ROLE) {
+      if (!call.roles.includes(role)) await check(ours[role], call, 403, role);
+    }
+  }
+  expect(await rewind()).toEqual({});
+});
+
+/** The marks of the scene's texts, and the stock names, that each role must never be shown. */
+const HIDDEN = {
+  public: /Neighbour|Stranger|Internal/,
+  newcomer: /Neighbour|Stranger|Internal|OursMate|OursOffice/,
+  company: /Neighbour|Stranger|Internal/,
+  worker: /Neighbour|Stranger|Internal|OursMate|OursOffice|Opinion/,
+  owner: /Neighbour|Stranger|Internal|Ours|Opinion|Test Staff|Test Manager|"photos":\[\{/,
+  staff: /Hash|fileKey/,
+};
+
+/** One worker's own page or paper, and the workbook that a manager edits and imports again. */
+const SHOWS_ID_NUMBERS = /^\/(workers(\/:id|\/export)?|certificates(\/:id)?\/pdf)$/;
+
+it('serves every route to each role that it names, with nothing that is not for them', async () => {
+  const scene = await buildScene(server);
+  for (const { name, call, role, input, send } of everyAttempt(server, scene)) {
+    const reply = await send(input);
+    const text = await textOfReply(reply);
+    // A new route that needs input fails here until validCalls.ts has a line for it.
+    expect.soft(reply.status, `${name}: ${text}`).toBe(200);
+    expect.soft(text, name).not.toMatch(HIDDEN[role]);
+    if (!SHOWS_ID_NUMBERS.test(call.path) || text.startsWith('{"items"')) {
+      expect.soft(text, name).not.toContain(ID_NUMBER_START);
+    }
+    if (call.method !== 'GET') await scene.rewind();
+  }
 });

@@ -3,7 +3,7 @@ import {
   dayOf,
   DELETION_DAYS,
   idSchema,
-  instantSchema,
+  instantField,
   type CheckedInput,
   type Deletion,
   type deletionCalls,
@@ -49,7 +49,7 @@ export function findPending(work: Work, userId: Id): Promise<Pending> {
 }
 
 export async function listDeletions(work: Work, input: PageInput): Promise<Page<Deletion>> {
-  const after = readCursor(input, z.tuple([instantSchema, idSchema]));
+  const after = readCursor(input, z.tuple([instantField, idSchema]));
   let query = selectPending(work).orderBy('deletionRequestedAt').orderBy('users.id');
   if (after) query = query.where(sql<boolean>`(deletion_requested_at, id) > (${sql.join(after)})`);
   const rows = (await query.limit(input.limit + 1).execute()).map((row) => ({
