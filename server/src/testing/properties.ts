@@ -20,8 +20,10 @@ export const propertyFields: PropertyFields = {
 };
 
 interface LivePropertyOptions extends Partial<Omit<Price, 'perBedHalalas'>> {
-  /** Beds per room. The rooms are labelled 101, 102 and so on. */
+  /** Beds per room. */
   rooms?: number[];
+  /** By default 101, 102 and so on. */
+  roomLabels?: string[];
   gender?: Gender;
   licenceExpiry?: Day;
   name?: string;
@@ -49,7 +51,7 @@ export function liveProperty(
       genderDesignation: options.gender ?? 'male',
       licenceExpiry: options.licenceExpiry ?? propertyFields.licenceExpiry,
       roomGroups: rooms.map((bedsPerRoom, index) => ({
-        firstLabel: String(101 + index),
+        firstLabel: options.roomLabels?.[index] ?? String(101 + index),
         roomCount: 1,
         bedsPerRoom,
       })),

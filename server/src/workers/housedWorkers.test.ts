@@ -1,8 +1,16 @@
 import fs from 'node:fs';
-import { type Id, rosterCalls, workerCalls, type WorkerFilter } from '@housing/domain';
-import { sql } from 'kysely';
+import {
+  accountCalls,
+  assignmentCalls,
+  type Id,
+  occupancyCalls,
+  rosterCalls,
+  workerCalls,
+  type WorkerFilter,
+} from '@housing/domain';
 import { beforeEach, expect, it } from 'vitest';
-import { newCompany } from '../testing/accounts';
+import { bookingScene, type BookingScene } from '../testing/bookingScene';
+import { signInWorker } from '../testing/invites';
 import { useTestServer } from '../testing/testServer';
 
 const server = useTestServer();
@@ -11,7 +19,7 @@ const crewOfSix = fs.readFileSync(
   'utf8',
 );
 
-let company: Awaited<ReturnType<typeof newCompany>>;
+let company: BookingScene['company'];
 let ids: Id[];
 
 const upload = (bytes: string, options = {}) =>
@@ -22,33 +30,20 @@ const show = (index: number) => company.call(workerCalls.show, { id: ids[index]!
 
 /** The first three have beds in rooms B-1, B-2 and B-12, the fourth had one, and the last has left. */
 beforeEach(async () => {
-  company = await newCompany(server);
+  const scene = await bookingScene(server, {
+    name: 'Sulay',
+    rooms: [1, 1, 1, 1],
+    roomLabels: ['B-1', 'B-2', 'B-12', 'B-30'],
+  });
+  company = scene.company;
+  await scene.agree();
   ids = (await upload(crewOfSix)).workers.map(({ id }) => id!);
-  const { companyId, userId } = company.caller;
-  const { db, now } = server.work();
-  await sql
-    .raw(
-      `
-    insert into properties (owner_id, name, city, district, address, lat, lon, licence_no,
-      licence_expiry, status, amenities, gender_designation, created_at)
-    values (${userId}, 'Sulay', 'riyadh', '', '', 24, 46, '1', '2030-01-01', 'live', '{}', 'male', '${now}');
-    insert into rooms (property_id, label, search_label, position, bed_count)
-    select id, 'B-' || n, 'b' || n, n, 1 from properties, unnest(array[1, 2, 12, 30]) n;
-    insert into beds (room_id, property_id, label, position) select id, property_id, 'A', 1 from rooms;
-    insert into contracts (company_id, property_id, status, bed_count, start_date, end_date, requested_at)
-    select ${companyId}, id, 'active', 4, '2027-07-01', '2027-12-31', '${now}' from properties;
-    insert into contract_beds (contract_id, bed_id, property_id, taken_at)
-    select contracts.id, beds.id, property_id, '${now}' from contracts join beds using (property_id);
-    insert into assignments (worker_id, bed_id, contract_id, company_id, property_id, presence, assigned_at, assigned_by)
-    select worker, beds.id, contracts.id, ${companyId}, beds.property_id, presence, '${now}', ${userId}
-    from (values (${ids[0]}, 1, 'in'), (${ids[1]}, 2, 'away'), (${ids[2]}, 12, 'expected'), (${ids[3]}, 30, 'in'))
-      as stays (worker, position, presence)
-    join rooms using (position) join beds on beds.room_id = rooms.id cross join contracts;
-    update assignments set ended_at = '${now}', end_reason = 'released' where worker_id = ${ids[3]};
-    update workers set archived_at = '${now}' where id = ${ids[5]};
-  `,
-    )
-    .execute(db);
+  const those = (...indexes: number[]) => ({ workerIds: indexes.map((index) => ids[index]!) });
+  for (const index of [0, 1, 2, 3]) await company.call(assignmentCalls.fill, those(index));
+  await scene.staff.call(occupancyCalls.record, { type: 'in', ...those(0, 1, 3) });
+  await scene.staff.call(occupancyCalls.record, { type: 'out', ...those(1) });
+  await company.call(assignmentCalls.release, those(3));
+  await company.call(assignmentCalls.markLeft, those(5));
 });
 
 it('filters and counts by status and property', async () => {
@@ -87,6 +82,14 @@ it("changes no housed worker's gender, by form or by import", async () => {
   const { refused } = await upload(crewOfSix.replaceAll('Male', 'Female'));
   expect(refused.map(({ row }) => row)).toEqual([2, 3, 4]);
   expect([(await show(0)).gender, (await show(3)).gender]).toEqual(['male', 'female']);
+});
+
+it("renames a worker's login with them, by form or by import", async () => {
+  const worker = await signInWorker(server, company, ids[0]!);
+  await company.call(workerCalls.edit, { ...(await show(0)), name: 'Arif Butt' });
+  expect((await worker.call(accountCalls.showProfile)).name).toBe('Arif Butt');
+  await upload(crewOfSix);
+  expect((await worker.call(accountCalls.showProfile)).name).toBe('Arif Kamal Butt');
 });
 
 it('keeps phones, and a leaver archived until asked, when the six come again without phones', async () => {

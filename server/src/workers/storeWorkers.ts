@@ -71,18 +71,26 @@ export async function insertWorkers(
   return workers.flatMap(({ idNumber }) => ids.get(idNumber) ?? []);
 }
 
-/** Replaces these workers' details. With `restore`, any of them who had left are back. */
+/** Replaces these workers' details and renames their logins. With `restore`, any of them who had left are back. */
 export async function updateWorkers(
   { db }: Work,
   workers: (WorkerFields & { id: Id })[],
   { restore }: { restore: boolean },
 ): Promise<void> {
   const edits = tableOf(workers.map(withSearchName), { id: 'bigint', ...COLUMN_TYPES });
-  await db
+  const edited = db
     .updateTable('workers')
     .from(edits.as('edit'))
     .set(Object.fromEntries(COLUMNS.map((column) => [column, sql.ref(`edit.${column}`)])))
     .$if(restore, (update) => update.set({ archivedAt: null }))
     .whereRef('workers.id', '=', 'edit.id')
+    .returning(['workers.userId', 'workers.name']);
+  await db
+    .with('edited', () => edited)
+    .updateTable('users')
+    .from('edited')
+    .set((eb) => ({ name: eb.ref('edited.name') }))
+    .whereRef('users.id', '=', 'edited.userId')
+    .where('users.deletedAt', 'is', null)
     .execute();
 }
