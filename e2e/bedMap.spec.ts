@@ -24,7 +24,7 @@ test('a manager releases a bed, finds it from the dashboard and assigns it again
   await app.tap(t('bedMap.bed', { label }));
   await app.tap(t('bedMap.release'));
   await app.tap(t('housing.release'));
-  await app.tap(t('housing.keepBeds'));
+  await app.tap(t('contracts.keepBeds'));
 
   await app.open('company-small');
   await expect(page.getByRole('group', { name: `${t('dashboard.free')}: 1` })).toBeVisible();

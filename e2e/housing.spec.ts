@@ -49,8 +49,8 @@ test('releasing a crew of 40 and giving back its beds takes at most 10 taps', as
   await app.tap(t('housing.release'));
   await expect(app.text(t('housing.releaseEffect'))).toBeVisible();
   await app.tap(t('housing.release'));
-  await expect(app.text(t('housing.saving'))).toBeVisible();
-  await app.tap(t('housing.giveBack'));
+  await expect(app.text(t('contracts.monthlySaving'))).toBeVisible();
+  await app.tap(t('contracts.giveBack'));
 
   await expect(app.page.getByRole('dialog')).toHaveCount(0);
   expect((await call(workerCalls.list, { crew, status: 'noBed' })).total).toBe(40);

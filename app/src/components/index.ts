@@ -9,6 +9,7 @@ export * from './fields/ChoiceField';
 export * from './fields/CodeEntry';
 export * from './fields/DateField';
 export * from './fields/Field';
+export { Input } from './fields/Input';
 export * from './fields/PickerField';
 export * from './fields/SwitchField';
 export * from './fields/TextField';

@@ -105,4 +105,9 @@ export const contractCalls = {
       }),
     reply: giveBackEffectSchema,
   }),
+  undoGiveBack: call({
+    ...contractChange,
+    path: '/contracts/:id/undo-give-back',
+    summary: 'Keep the beds that a contract is giving back, up to their last day',
+  }),
 };

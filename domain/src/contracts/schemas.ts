@@ -78,7 +78,7 @@ export const contractPeriodSchema = priceSchema.extend({
 });
 export type ContractPeriod = z.infer<typeof contractPeriodSchema>;
 
-export const contractEventSchema = z.object({
+const contractEventSchema = z.object({
   id: idSchema,
   kind: z.string(),
   /** What happened, worded in the caller's language. */
@@ -96,6 +96,7 @@ export const contractActionSchema = z.enum([
   'undoCancel',
   'renew',
   'giveBack',
+  'undoGiveBack',
 ]);
 export type ContractAction = z.infer<typeof contractActionSchema>;
 
@@ -105,6 +106,7 @@ export const contractDetailSchema = contractRowSchema.extend({
   /** Beds that are being given back, and their last day. */
   leavingBeds: z.int(),
   leavingOn: daySchema.nullable(),
+  /** Up to the last day: a cancellation cuts them short. */
   periods: z.array(contractPeriodSchema),
   /** Newest first. */
   history: z.array(contractEventSchema),

@@ -1,9 +1,22 @@
 import { addMonths } from 'date-fns/addMonths';
-import { addDays, fromLocalDate, lastDayOfMonth, toLocalDate, type Day } from '../common';
+import {
+  addDays,
+  daysBetween,
+  fromLocalDate,
+  lastDayOfMonth,
+  toLocalDate,
+  type Day,
+} from '../common';
 
 export const MAX_TERMS = 12;
 export const MAX_DAYS_AHEAD = 90;
 export const HOLD_HOURS = 48;
+/** Nothing renews by itself, so a warning goes out this many days before a contract's last. */
+export const END_WARNING_DAYS = [14, 7, 1] as const;
+
+export function endsSoon(today: Day, lastDay: Day): boolean {
+  return daysBetween(today, lastDay) <= END_WARNING_DAYS[0];
+}
 
 /**
  * The day before the same day number so many months on, or that month's last day where it lacks

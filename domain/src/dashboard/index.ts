@@ -14,6 +14,8 @@ const bedFiguresSchema = z.object({
 });
 export type BedFigures = z.infer<typeof bedFiguresSchema>;
 
+const contractLineSchema = z.object({ id: idSchema, propertyName: z.string(), bedCount: z.int() });
+
 export const dashboardSchema = bedFiguresSchema.extend({
   activeContracts: z.int(),
   /** Unresolved maintenance requests, the overdue ones included. */
@@ -23,14 +25,10 @@ export const dashboardSchema = bedFiguresSchema.extend({
   workersWithoutBed: z.int(),
   /** Assigned under a contract that has started, and never checked in. */
   workersNotArrived: z.int(),
-  /** Free beds that the company has neither given back nor cancelled, and what they cost. */
-  idleBeds: z.int(),
-  idleMonthlyHalalas: z.int(),
-  idleContractIds: z.array(idSchema),
+  /** Those with free beds that are neither given back nor cancelled, and what these cost. */
+  idleContracts: z.array(contractLineSchema.extend({ monthlyHalalas: z.int() })),
   /** The soonest first. */
-  endingContracts: z.array(
-    z.object({ id: idSchema, propertyName: z.string(), lastDay: daySchema, bedCount: z.int() }),
-  ),
+  endingContracts: z.array(contractLineSchema.extend({ lastDay: daySchema })),
   properties: z.array(
     bedFiguresSchema.extend({ id: idSchema, name: z.string(), city: citySchema }),
   ),

@@ -13,6 +13,7 @@ export const contractMessages = catalogue(
     contractStarted: 'This contract has started. You can cancel it instead.',
     contractIsEnding: 'This contract has been cancelled. Undo the cancellation first.',
     contractNotEnding: 'This contract has no cancellation to undo.',
+    contractNotGivingBack: 'No beds of this contract are being given back.',
     contractRenewedAhead: 'You can renew again once the latest period has started.',
     giveBackUnclear: 'Choose the beds, or say how many of one contract.',
     giveBackTooMany: 'The most you can give back from this contract is {{limit}}.',
@@ -29,6 +30,7 @@ export const contractMessages = catalogue(
     contractEventCancelUndone: 'Cancellation undone.',
     contractEventRenewed: 'Renewed to {{endDate, day}} at {{total, money}} a month.',
     contractEventBedsGivenBack: 'Beds to be given back after {{lastDay, day}}: {{beds}}.',
+    contractEventGiveBackUndone: 'Giving back undone. Beds kept: {{beds}}.',
     contractEventBedsLeft: 'Beds given back: {{beds}}.',
     contractEventEnded: 'Ended.',
 
@@ -65,6 +67,7 @@ export const contractMessages = catalogue(
     contractStarted: 'بدأ هذا العقد، ويمكنك إلغاؤه.',
     contractIsEnding: 'هذا العقد قيد الإلغاء. تراجع عن الإلغاء أولًا.',
     contractNotEnding: 'لا يوجد إلغاء للتراجع عنه في هذا العقد.',
+    contractNotGivingBack: 'لا توجد في هذا العقد أسرّة قيد الإعادة.',
     contractRenewedAhead: 'يمكنك التجديد بعد أن تبدأ آخر فترة في العقد.',
     giveBackUnclear: 'اختر الأسرّة، أو حدّد عددها من عقد واحد.',
     giveBackTooMany: 'أقصى عدد يمكنك إعادته من هذا العقد هو {{limit}}.',
@@ -81,6 +84,7 @@ export const contractMessages = catalogue(
     contractEventCancelUndone: 'تم التراجع عن الإلغاء.',
     contractEventRenewed: 'جُدّد حتى {{endDate, day}} بمبلغ {{total, money}} شهريًا.',
     contractEventBedsGivenBack: 'عدد الأسرّة التي ستُعاد بعد {{lastDay, day}}: {{beds}}.',
+    contractEventGiveBackUndone: 'تم التراجع عن الإعادة. عدد الأسرّة المحتفظ بها: {{beds}}.',
     contractEventBedsLeft: 'عدد الأسرّة التي أُعيدت: {{beds}}.',
     contractEventEnded: 'انتهى العقد.',
 

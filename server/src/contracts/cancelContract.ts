@@ -1,7 +1,6 @@
-import { lastDayOfMonth, noticeEndsOn, type ContractDetail, type Id } from '@housing/domain';
-import { sql } from 'kysely';
+import { noticeEndsOn, type ContractDetail, type Id } from '@housing/domain';
 import type { Context, Work } from '../platform/context';
-import { anyId } from '../platform/database/expressions';
+import { tableOf } from '../platform/database/expressions';
 import { changeContract } from './changeContract';
 import type { Contract } from './contractQueries';
 import { announce, recordEvent } from './history';
@@ -9,18 +8,16 @@ import { announce, recordEvent } from './history';
 /** Sets locked, running contracts to end with this month. */
 export async function giveNotice(work: Work, contracts: readonly Contract[]): Promise<void> {
   if (contracts.length === 0) return;
-  await work.db
-    .updateTable('contracts')
-    .set({
-      status: 'ending',
-      cancelEffective: sql`least(end_date, ${lastDayOfMonth(work.today)}::date)`,
-    })
-    .where('id', '=', anyId(contracts.map(({ id }) => id)))
-    .execute();
   const ending = contracts.map((contract) => {
     const lastDay = noticeEndsOn(work.today, contract.endDate);
     return { ...contract, lastDay, values: { lastDay } };
   });
+  await work.db
+    .updateTable('contracts')
+    .from(tableOf(ending, { id: 'bigint', lastDay: 'date' }).as('ending'))
+    .set((eb) => ({ status: 'ending', cancelEffective: eb.ref('ending.lastDay') }))
+    .whereRef('contracts.id', '=', 'ending.id')
+    .execute();
   await recordEvent(work, 'contractEventCancelled', ending);
   await announce(work, ending, { kind: 'noticeContractCancelled', to: ['staff'] });
 }

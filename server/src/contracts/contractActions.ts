@@ -39,6 +39,8 @@ const obstacles: Record<ContractAction, Obstacle> = {
     unlessOpen(contract) ??
     (contract.isRenewedAhead ? 'contractRenewedAhead' : undefined),
   giveBack: unlessRunning,
+  undoGiveBack: (contract) =>
+    unlessActive(contract) ?? (contract.isGivingBack ? undefined : 'contractNotGivingBack'),
 };
 
 export function requireAllowed(action: ContractAction, contract: Contract): void {

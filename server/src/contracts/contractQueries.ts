@@ -17,6 +17,7 @@ export interface Contract extends ContractRow {
   propertyIsOpen: boolean;
   /** Its latest period has not started. */
   isRenewedAhead: boolean;
+  isGivingBack: boolean;
 }
 
 /** A condition on `contracts`: a company reaches only its own. */
@@ -50,6 +51,10 @@ export async function readContracts(
         select max(period.start_date) > ${today} from contract_periods period
         where contract_id = contracts.id
       )`.as('isRenewedAhead'),
+      sql<boolean>`(
+        select true from contract_beds
+        where contract_id = contracts.id and leaves_on >= ${today} limit 1
+      ) is true`.as('isGivingBack'),
     ])
     .where((eb) => eb.and(conditions))
     .orderBy('contracts.id', page?.order ?? 'asc')

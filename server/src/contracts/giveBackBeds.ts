@@ -3,6 +3,7 @@ import {
   noticeEndsOn,
   type CheckedInput,
   type contractCalls,
+  type ContractDetail,
   type Day,
   type GiveBackEffect,
   type Id,
@@ -13,7 +14,7 @@ import { anyId } from '../platform/database/expressions';
 import { once } from '../platform/idempotency';
 import { refuse } from '../platform/refusal';
 import { giveNotice } from './cancelContract';
-import { lockContracts } from './changeContract';
+import { changeContract, lockContracts } from './changeContract';
 import { requireAllowed } from './contractActions';
 import { findContract, inScope, readContracts, type Contract } from './contractQueries';
 import { recordEvent } from './history';
@@ -127,5 +128,21 @@ export async function giveBackBeds(
     await markLeaving(context, shrunk);
     await giveNotice(context, emptied);
     return effect;
+  });
+}
+
+export function undoGiveBack(
+  outer: Context<'company'>,
+  { id }: { id: Id },
+): Promise<ContractDetail> {
+  return changeContract(outer, id, 'undoGiveBack', async (context) => {
+    const { numUpdatedRows } = await context.db
+      .updateTable('contractBeds')
+      .set({ leavesOn: null })
+      .where('contractId', '=', id)
+      .where('leavesOn', '>=', context.today)
+      .executeTakeFirstOrThrow();
+    const values = { beds: Number(numUpdatedRows) };
+    await recordEvent(context, 'contractEventGiveBackUndone', [{ id, values }]);
   });
 }

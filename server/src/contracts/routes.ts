@@ -3,7 +3,7 @@ import { route, type Route } from '../platform/http/route';
 import { approveRequest, rejectRequest } from './answerRequests';
 import { bookBeds, quoteBooking } from './bookBeds';
 import { cancelContract, undoCancellation } from './cancelContract';
-import { giveBackBeds } from './giveBackBeds';
+import { giveBackBeds, undoGiveBack } from './giveBackBeds';
 import { listContracts } from './listContracts';
 import { renewContract } from './renewContract';
 import { showContract } from './showContract';
@@ -19,4 +19,5 @@ export const contractRoutes: Route[] = [
   route(contractCalls.undoCancel, undoCancellation),
   route(contractCalls.renew, renewContract),
   route(contractCalls.giveBack, giveBackBeds),
+  route(contractCalls.undoGiveBack, undoGiveBack),
 ];

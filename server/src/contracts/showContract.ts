@@ -33,6 +33,7 @@ function readDepartures({ db, today }: Work, contractId: Id): Promise<Departure[
     .execute();
 }
 
+/** How many beds the contract had, or will have, on a day. `bedCount` is today's. */
 function bedsOn(day: Day, { bedCount }: Contract, departures: Departure[]): number {
   return departures.reduce((count, { leavesOn, hasLeft, beds }) => {
     if (hasLeft) return leavesOn >= day ? count + beds : count;
@@ -47,8 +48,10 @@ async function readPeriods(
 ): Promise<ContractPeriod[]> {
   const periods = await db
     .selectFrom('contractPeriods')
-    .select(['startDate', 'endDate', 'terms', 'bedRateHalalas', 'fees', 'perBedHalalas'])
+    .select(['startDate', 'terms', 'bedRateHalalas', 'fees', 'perBedHalalas'])
+    .select(sql<Day>`least(end_date, ${contract.lastDay}::date)`.as('endDate'))
     .where('contractId', '=', contract.id)
+    .where('startDate', '<=', contract.lastDay)
     .orderBy('startDate')
     .execute();
   return periods.map((period) => {

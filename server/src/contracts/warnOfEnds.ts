@@ -1,10 +1,9 @@
+import { END_WARNING_DAYS } from '@housing/domain';
 import { sql } from 'kysely';
 import { anyId } from '../platform/database/expressions';
 import type { TimedRule } from '../platform/sweep';
 import { readContracts } from './contractQueries';
 import { announce } from './history';
-
-const WARNING_DAYS = [14, 7, 1];
 
 /** A warning that was missed during downtime is given late, and several missed ones only once. */
 export const warnOfEnds: TimedRule = {
@@ -14,9 +13,9 @@ export const warnOfEnds: TimedRule = {
     const { rows } = await sql<{ id: string }>`
       update contracts set warned_on = ${today} where id in (
         select id from contracts
-        where is_active and last_day <= ${today}::date + ${Math.max(...WARNING_DAYS)}::int
+        where is_active and last_day <= ${today}::date + ${END_WARNING_DAYS[0]}::int
           and exists (
-            select from unnest(${WARNING_DAYS}::int[]) as days
+            select from unnest(${END_WARNING_DAYS}::int[]) as days
             where last_day - days <= ${today} and (warned_on is null or warned_on < last_day - days)
           )
         for no key update skip locked

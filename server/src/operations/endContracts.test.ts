@@ -13,7 +13,7 @@ import { at, useTestServer } from '../testing/testServer';
 import { addWorkers } from '../testing/workers';
 
 const server = useTestServer();
-const { cancel, undoCancel, withdraw, giveBack, renew } = contractCalls;
+const { cancel, undoCancel, withdraw, giveBack, undoGiveBack, renew } = contractCalls;
 
 async function house({ company }: BookingScene, count: number): Promise<Id[]> {
   const workerIds = await addWorkers(server, company, count);
@@ -71,6 +71,17 @@ describe('cancelling', () => {
     const { id } = await agree({ terms: 2 });
     await server.travelTo(at('05-01'));
     expect((await company.call(cancel, { id })).cancelEffective).toBe('2027-05-02');
+  });
+
+  it('shows no price for days after the last, until it is undone', async () => {
+    const { company, agree } = await bookingScene(server);
+    const { id } = await agree({ terms: 2 });
+    await company.call(renew, { id, terms: 1 });
+    expect((await company.call(cancel, { id })).periods).toMatchObject([{ endDate: '2027-07-31' }]);
+    expect((await company.call(undoCancel, { id })).periods).toMatchObject([
+      { endDate: '2027-08-31' },
+      { endDate: '2027-09-30' },
+    ]);
   });
 
   it('can be undone on the last day', async () => {
@@ -151,6 +162,23 @@ describe('giving beds back', () => {
       leavingBeds: 0,
       periods: [{ monthlyTotalHalalas: 275_000 }, { monthlyTotalHalalas: 110_000 }],
     });
+  });
+
+  it('can be undone on the last day, but not for beds that have gone', async () => {
+    const scene = await bookingScene(server);
+    const { company, show } = scene;
+    const { id } = await scene.agree({ bedCount: 5, terms: 3 });
+    await house(scene, 4);
+    await company.call(giveBack, { contractId: id, bedCount: 1 });
+    await server.travelTo(at('08-01'));
+    expect((await company.refusal(undoGiveBack, { id })).code).toBe('contractNotGivingBack');
+
+    await company.call(giveBack, { contractId: id, bedCount: 2 });
+    await server.travelTo(at('08-31 23:59:59'));
+    const { history } = await company.call(undoGiveBack, { id });
+    expect(history[0]?.text).toBe('Giving back undone. Beds kept: 2.');
+    await server.travelTo(at('09-01'));
+    expect(await show(id)).toMatchObject({ bedCount: 4, assignedWorkers: 4, leavingBeds: 0 });
   });
 
   it("spans contracts, cancels one that is emptied, and never reaches another company's", async () => {

@@ -89,6 +89,15 @@ async function operationsFor({ staff, propertyIds, companies }: World, a: number
     renew: () => client.send(contractCalls.renew, { id, terms: 1 }),
     giveBack: () =>
       client.send(contractCalls.giveBack, { bedIds: [pick(stays, b)?.bedId ?? bedId] }),
+    undoGiveBack() {
+      const shrinking = live.find((it) =>
+        taken.some((bed) => bed.contractId === it.id && bed.leavesOn),
+      );
+      const holder = companies.find((it) => it.client.caller.companyId === shrinking?.companyId);
+      return (holder?.client ?? client).send(contractCalls.undoGiveBack, {
+        id: shrinking?.id ?? id,
+      });
+    },
     fill: () => client.send(assignmentCalls.fill, { workerIds }),
     assign: () => client.send(assignmentCalls.assign, { workerId, bedId }),
     swap() {
@@ -116,6 +125,7 @@ const WEIGHTS: Record<OperationName, number> = {
   undoCancel: 2,
   renew: 2,
   giveBack: 5,
+  undoGiveBack: 2,
   fill: 5,
   assign: 2,
   swap: 2,

@@ -57,7 +57,10 @@ test('sums beds over properties, and leaves held beds out', async () => {
     heldBeds: 30,
     activeContracts: 3,
     workersNotArrived: 17,
-    idleMonthlyHalalas: 50 * 55_000,
+    idleContracts: [20, 10, 20].map((bedCount) => ({
+      bedCount,
+      monthlyHalalas: bedCount * 55_000,
+    })),
     properties: [
       { bookedBeds: 400, freeBeds: 20, occupancyPercent: 94, heldBeds: 0 },
       { bookedBeds: 200, freeBeds: 10, occupancyPercent: 94, heldBeds: 0 },
@@ -70,10 +73,10 @@ test("a new company sees zeros, whatever its neighbours' figures", async () => {
   const propertyId = await liveProperty(server);
   await house(await activeContract(server, company, { propertyId, bedCount: 4 }), 3, 2);
   const newcomer = await newCompany(server);
-  const { properties, endingContracts, idleContractIds, ...figures } = await newcomer.call(
+  const { properties, endingContracts, idleContracts, ...figures } = await newcomer.call(
     dashboardCalls.show,
   );
-  expect([...properties, ...endingContracts, ...idleContractIds]).toEqual([]);
+  expect([...properties, ...endingContracts, ...idleContracts]).toEqual([]);
   expect(new Set(Object.values(figures))).toEqual(new Set([0]));
 });
 
@@ -102,12 +105,10 @@ test('empty beds stop asking for attention once given back or cancelled', async 
   await company.call(contractCalls.giveBack, { contractId: id, bedCount: 3 });
   expect(await dashboard()).toMatchObject({
     freeBeds: 5,
-    idleBeds: 2,
-    idleContractIds: [id],
-    idleMonthlyHalalas: 110_000,
+    idleContracts: [{ id, bedCount: 2, monthlyHalalas: 110_000 }],
   });
   await company.call(contractCalls.cancel, { id });
-  expect(await dashboard()).toMatchObject({ bookedBeds: 8, activeContracts: 1, idleBeds: 0 });
+  expect(await dashboard()).toMatchObject({ bookedBeds: 8, activeContracts: 1, idleContracts: [] });
 });
 
 test('a request counts as overdue from exactly 24 hours', async () => {

@@ -1,10 +1,14 @@
-import { daysBetween, percentOf, type BedFigures, type Dashboard } from '@housing/domain';
+import {
+  endsSoon,
+  monthlyTotalOf,
+  percentOf,
+  type BedFigures,
+  type Dashboard,
+} from '@housing/domain';
 import { sql } from 'kysely';
 import type { Context } from '../../platform/context';
 import { countWhere } from '../../platform/database/expressions';
 import { tallyContracts, type ContractTally } from './contractTallies';
-
-const ENDING_SOON_DAYS = 14;
 
 const isHeld = ({ status }: ContractTally): boolean => status === 'requested';
 
@@ -27,8 +31,11 @@ function bedFigures(contracts: ContractTally[]): BedFigures {
   };
 }
 
-function idleBedsOf({ status, beds, assigned, emptyLeavingBeds }: ContractTally): number {
-  return status === 'active' ? beds - assigned - emptyLeavingBeds : 0;
+function idleLineOf(contract: ContractTally): Dashboard['idleContracts'] {
+  const { id, propertyName, status, beds, assigned, emptyLeavingBeds } = contract;
+  const bedCount = beds - assigned - emptyLeavingBeds;
+  if (status !== 'active' || bedCount === 0) return [];
+  return [{ id, propertyName, bedCount, monthlyHalalas: monthlyTotalOf(contract, bedCount) }];
 }
 
 function propertyRows(contracts: ContractTally[]): Dashboard['properties'] {
@@ -70,11 +77,9 @@ export async function showDashboard(context: Context<'company'>): Promise<Dashbo
     workersNotArrived: sum(active, ({ startDate, expected }) =>
       startDate <= today ? expected : 0,
     ),
-    idleBeds: sum(active, idleBedsOf),
-    idleMonthlyHalalas: sum(active, (contract) => idleBedsOf(contract) * contract.perBedHalalas),
-    idleContractIds: active.filter((contract) => idleBedsOf(contract) > 0).map(({ id }) => id),
+    idleContracts: active.flatMap(idleLineOf),
     endingContracts: active
-      .filter(({ lastDay }) => daysBetween(today, lastDay) <= ENDING_SOON_DAYS)
+      .filter(({ lastDay }) => endsSoon(today, lastDay))
       .map(({ id, propertyName, lastDay, beds }) => ({
         id,
         propertyName,

@@ -101,7 +101,7 @@ export function BedSheets({ bed, onClose }: BedSheetProps): ReactElement {
     return <BedPickerSheet worker={{ ...occupant, bed: { bedId: id } }} onClose={onClose} />;
   }
   if (step === 'release' && occupant) {
-    return <ReleaseSheet workerIds={[occupant.id]} onClose={onClose} />;
+    return <ReleaseSheet workerIds={[occupant.id]} name={occupant.name} onClose={onClose} />;
   }
   return <BedMenu bed={bed} onClose={onClose} onChoose={setStep} />;
 }

@@ -1,7 +1,7 @@
 import type { MapBed, WorkerRow } from '@housing/domain';
 import { useState, type ReactElement } from 'react';
-import { Chips, ListCard, PagedList, SearchStrip, Sheet } from '@/components';
-import { useAssignBed } from '@/features/housing';
+import { Chips, ListCard, PagedList, Sheet } from '@/components';
+import { SearchIfLong, useAssignBed } from '@/features/housing';
 import { useWorkers } from '@/features/workers/api';
 import { fieldText, placeText, statusPill } from '@/features/workers/components/workerTexts';
 import { t } from '@/i18n';
@@ -37,7 +37,6 @@ export function WorkerPickerSheet({ bed, onClose }: WorkerPickerProps): ReactEle
       error={assign.failure?.message}
       toolbar={
         <>
-          <SearchStrip placeholder={t('workers.search')} value={search} onChange={setSearch} />
           <Chips
             value={status}
             onChange={setStatus}
@@ -45,6 +44,12 @@ export function WorkerPickerSheet({ bed, onClose }: WorkerPickerProps): ReactEle
               { value: 'noBed', label: t('bedMap.withoutBed') },
               { value: undefined, label: t('bedMap.everyone') },
             ]}
+          />
+          <SearchIfLong
+            query={workers}
+            placeholder={t('workers.search')}
+            value={search}
+            onChange={setSearch}
           />
         </>
       }

@@ -1,18 +1,24 @@
 import { isolateName, type MapBed } from '@housing/domain';
 import { useState, type ReactElement } from 'react';
-import { Grid, Note, QueryView, Screen } from '@/components';
+import { Button, Grid, Note, QueryView, Screen } from '@/components';
+import { useUser } from '@/hooks';
 import { t } from '@/i18n';
 import { go } from '@/navigation/go';
 import type { ScreenProps } from '@/navigation/params';
 import { useRoom } from '../api';
 import { BedSheets } from '../components/BedSheets';
 import { BedTile } from '../components/BedTile';
+import { GiveBackRoomSheet } from '../components/GiveBackRoomSheet';
 
 export function RoomScreen({ route: { params } }: ScreenProps<'Room'>): ReactElement {
   const query = useRoom({ id: params.id });
   // The bed as it was when tapped, so that a refresh never turns an action onto someone else.
   const [tapped, setTapped] = useState<MapBed>();
+  const [isGivingBack, setIsGivingBack] = useState(false);
+  const isManager = useUser().role === 'company';
   const room = query.data;
+  const returnable =
+    room?.beds.filter(({ status, leavesOn }) => status !== 'held' && !leavesOn) ?? [];
   return (
     <Screen
       title={room ? t('housing.room', { room: room.label }) : t('menu.BedMap')}
@@ -39,10 +45,25 @@ export function RoomScreen({ route: { params } }: ScreenProps<'Room'>): ReactEle
                 <BedTile key={bed.id} bed={bed} onPress={() => setTapped(bed)} />
               ))}
             </Grid>
+            {isManager && returnable.length > 0 && (
+              <Button
+                small
+                kind="secondary"
+                label={t('contracts.action.giveBack')}
+                onPress={() => setIsGivingBack(true)}
+              />
+            )}
           </>
         )}
       </QueryView>
       {tapped && <BedSheets bed={tapped} onClose={() => setTapped(undefined)} />}
+      {isGivingBack && room && (
+        <GiveBackRoomSheet
+          roomLabel={room.label}
+          beds={returnable}
+          onClose={() => setIsGivingBack(false)}
+        />
+      )}
     </Screen>
   );
 }

@@ -11,4 +11,5 @@ export const useCancel = defineMutation(contractCalls.cancel);
 export const useUndoCancel = defineMutation(contractCalls.undoCancel);
 export const useWithdraw = defineMutation(contractCalls.withdraw);
 export const useRenew = defineMutation(contractCalls.renew);
-export const useGiveBack = defineMutation(contractCalls.giveBack);
+export const useGiveBackCall = defineMutation(contractCalls.giveBack);
+export const useUndoGiveBack = defineMutation(contractCalls.undoGiveBack);

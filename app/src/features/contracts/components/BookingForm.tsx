@@ -29,15 +29,25 @@ import { format, t } from '@/i18n';
 import { go } from '@/navigation/go';
 import { showToast } from '@/services/toast';
 import { useBook, useQuote } from '../api';
-import { bedsText, placeText } from './contractTexts';
+import { placeText } from './contractTexts';
 import { TermsField } from './TermsField';
 
-export function BookingForm({ unit }: { unit: Unit }): ReactElement {
+interface BookingFormProps {
+  unit: Unit;
+  suggestedBeds?: number;
+}
+
+export function BookingForm({ unit, suggestedBeds }: BookingFormProps): ReactElement {
   const today = useToday();
   const book = useBook();
   const form = useCallForm({
     schema: bookingFormSchema,
-    defaults: { propertyId: unit.id, bedCount: '', startDate: today, terms: 1 },
+    defaults: {
+      propertyId: unit.id,
+      bedCount: String(suggestedBeds ?? ''),
+      startDate: today,
+      terms: 1,
+    },
     send: (values): ReturnType<typeof book.send> =>
       book.send({ ...values, shownTotalHalalas: total }),
     onSaved: ({ id }) => {
@@ -65,7 +75,7 @@ export function BookingForm({ unit }: { unit: Unit }): ReactElement {
           <Button
             label={
               bedCount
-                ? t('contracts.requestCount', { beds: bedsText(bedCount) })
+                ? t('contracts.requestCount', { beds: t('common.beds', { count: bedCount }) })
                 : t('contracts.request')
             }
             busy={form.isSaving || (!quote.data && quote.isFetching)}

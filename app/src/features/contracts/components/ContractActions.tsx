@@ -1,13 +1,12 @@
 import type { ContractAction, ContractDetail } from '@housing/domain';
 import { useState, type ComponentType, type ReactElement } from 'react';
 import { ActionRow, Card, Rows, type IconName } from '@/components';
-import { ContractPdfRow } from '@/features/documents/components/ContractPdfRow';
 import { t } from '@/i18n';
 import type { Tone } from '@/theme';
 import { ApproveSheet, RejectSheet } from './AnswerSheets';
 import type { ContractSheetProps } from './Effects';
 import { CancelSheet, UndoCancelSheet, WithdrawSheet } from './EndingSheets';
-import { GiveBackSheet } from './GiveBackSheet';
+import { GiveBackSheet, UndoGiveBackSheet } from './GiveBackSheets';
 import { RenewSheet } from './RenewSheet';
 
 interface Offer {
@@ -20,6 +19,7 @@ interface Offer {
 const offers: Record<ContractAction, Offer> = {
   approve: { icon: 'checkmark-circle', tone: 'good', sheet: ApproveSheet },
   undoCancel: { icon: 'arrow-undo', tone: 'good', sheet: UndoCancelSheet },
+  undoGiveBack: { icon: 'arrow-undo', tone: 'good', sheet: UndoGiveBackSheet },
   renew: { icon: 'refresh', tone: 'brand', sheet: RenewSheet },
   giveBack: { icon: 'bed', tone: 'indigo', sheet: GiveBackSheet },
   reject: { icon: 'close-circle', tone: 'bad', sheet: RejectSheet },
@@ -43,12 +43,11 @@ export function ContractActions({ contract }: { contract: ContractDetail }): Rea
     ));
   return (
     <>
-      <Card rows>
-        <Rows>
-          <ContractPdfRow id={contract.id} />
-          {rows}
-        </Rows>
-      </Card>
+      {rows.length > 0 && (
+        <Card rows>
+          <Rows>{rows}</Rows>
+        </Card>
+      )}
       {ChosenSheet && <ChosenSheet contract={contract} onClose={() => setChosen(undefined)} />}
     </>
   );

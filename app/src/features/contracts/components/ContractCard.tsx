@@ -4,7 +4,7 @@ import { Badge, ListCard } from '@/components';
 import { useToday, useUser } from '@/hooks';
 import { format, t } from '@/i18n';
 import { go } from '@/navigation/go';
-import { bedsText, endsSoon, periodText, placeText, statusPill } from './contractTexts';
+import { needsRenewal, periodText, placeText, statusPill } from './contractTexts';
 
 interface ContractCardProps {
   contract: ContractRow;
@@ -14,11 +14,11 @@ interface ContractCardProps {
 export function ContractCard({ contract, children }: ContractCardProps): ReactElement {
   const { id, companyName, propertyName, holdEndsAt, monthlyTotalHalalas } = contract;
   const isStaff = useUser().role === 'staff';
-  const needsRenewal = endsSoon(contract, useToday());
+  const endsSoon = needsRenewal(contract, useToday());
   const pill = statusPill(contract);
   const deadline = holdEndsAt
     ? t('contracts.heldUntil', { time: format.instant(holdEndsAt) })
-    : needsRenewal && t('contracts.endsSoon');
+    : endsSoon && t('contracts.endsSoon');
   return (
     <ListCard
       icon={isStaff ? 'briefcase' : 'business'}
@@ -27,12 +27,12 @@ export function ContractCard({ contract, children }: ContractCardProps): ReactEl
       subtitle={isStaff ? propertyName : placeText(contract)}
       pill={pill}
       facts={[
-        { icon: 'bed-outline', text: bedsText(contract.bedCount) },
+        { icon: 'bed-outline', text: t('common.beds', { count: contract.bedCount }) },
         { icon: 'wallet-outline', text: t('contracts.aMonth', { amount: monthlyTotalHalalas }) },
         { icon: 'calendar-outline', text: periodText(contract.startDate, contract.lastDay) },
       ]}
       badge={deadline && <Badge icon="time-outline" tone="caution" label={deadline} />}
-      needsAction={needsRenewal}
+      needsAction={endsSoon}
       onPress={() => go.to('Contract', { id })}
     >
       {children}

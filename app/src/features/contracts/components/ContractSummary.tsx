@@ -14,7 +14,14 @@ import {
 } from '@/components';
 import { useToday, useUser } from '@/hooks';
 import { format, t } from '@/i18n';
-import { endsSoon, periodText, placeText, rejectionText, statusPill } from './contractTexts';
+import {
+  isCurrent,
+  needsRenewal,
+  periodText,
+  placeText,
+  rejectionText,
+  statusPill,
+} from './contractTexts';
 
 interface SummaryProps {
   contract: ContractDetail;
@@ -37,7 +44,7 @@ function Outlook({ contract }: SummaryProps): ReactElement {
       {rejectReason && (
         <Note tone="bad" title={t('contracts.reason')} message={rejectionText(rejectReason)} />
       )}
-      {(status === 'ending' || endsSoon(contract, today)) && (
+      {(status === 'ending' || needsRenewal(contract, today)) && (
         <Note
           tone="caution"
           icon="time"
@@ -53,9 +60,8 @@ function Outlook({ contract }: SummaryProps): ReactElement {
 }
 
 export function ContractSummary({ contract }: SummaryProps): ReactElement {
-  const { status, bedCount, assignedWorkers, monthlyTotalHalalas } = contract;
+  const { bedCount, assignedWorkers, monthlyTotalHalalas } = contract;
   const isStaff = useUser().role === 'staff';
-  const isCurrent = status === 'active' || status === 'ending';
   return (
     <>
       <Card>
@@ -67,7 +73,7 @@ export function ContractSummary({ contract }: SummaryProps): ReactElement {
           </Column>
           <StatusPill {...statusPill(contract)} />
         </Row>
-        {isCurrent && (
+        {isCurrent(contract) && (
           <Card tone="brand" padding="md">
             <Figures
               figures={[
@@ -86,7 +92,7 @@ export function ContractSummary({ contract }: SummaryProps): ReactElement {
               value={contract.companyName}
             />
           )}
-          {!isCurrent && (
+          {!isCurrent(contract) && (
             <FactRow
               icon="bed-outline"
               label={t('contracts.beds')}

@@ -1,6 +1,6 @@
 import {
   AUTOMATIC_REJECTIONS,
-  daysBetween,
+  endsSoon,
   isolateName,
   type ContractRow,
   type ContractStatus,
@@ -9,8 +9,6 @@ import {
 import type { PillProps } from '@/components';
 import { format, t } from '@/i18n';
 import type { Tone } from '@/theme';
-
-const ENDS_SOON_DAYS = 14;
 
 const statusTones: Record<ContractStatus, Tone> = {
   requested: 'info',
@@ -29,17 +27,17 @@ export function statusPill({ status, hasStarted, startDate }: ContractRow): Pill
   return { label, tone: statusTones[status] };
 }
 
+export function isCurrent({ status }: ContractRow): boolean {
+  return status === 'active' || status === 'ending';
+}
+
 /** Nothing renews by itself, so an active contract near its end needs a decision. */
-export function endsSoon({ status, lastDay }: ContractRow, today: Day): boolean {
-  return status === 'active' && daysBetween(today, lastDay) <= ENDS_SOON_DAYS;
+export function needsRenewal({ status, lastDay }: ContractRow, today: Day): boolean {
+  return status === 'active' && endsSoon(today, lastDay);
 }
 
 export function placeText(place: Pick<ContractRow, 'city' | 'genderDesignation'>): string {
   return `${t(`common.city.${place.city}`)} · ${t(`common.housingFor.${place.genderDesignation}`)}`;
-}
-
-export function bedsText(count: number): string {
-  return t('common.beds', { count });
 }
 
 export function periodText(from: Day, to: Day): string {

@@ -6,12 +6,13 @@ import { format, t } from '@/i18n';
 import type { ScreenProps } from '@/navigation/params';
 import { useContract } from '../api';
 import { ContractActions } from '../components/ContractActions';
+import { ContractLinks } from '../components/ContractLinks';
 import { ContractSummary } from '../components/ContractSummary';
 import { periodText } from '../components/contractTexts';
 
 function Periods({ periods }: Pick<ContractDetail, 'periods'>): ReactElement {
   return (
-    <Section title={t('contracts.agreedPrice')}>
+    <Section title={t('contracts.price')}>
       {periods.map((period) => (
         <Column key={period.startDate} gap="xs">
           <Text variant="label" ink="second">
@@ -56,6 +57,7 @@ export function ContractScreen({ route: { params } }: ScreenProps<'Contract'>): 
           <>
             <ContractSummary contract={contract} />
             <ContractActions contract={contract} />
+            <ContractLinks contract={contract} />
             <Periods periods={contract.periods} />
             <History history={contract.history} />
           </>

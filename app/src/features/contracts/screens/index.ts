@@ -7,7 +7,7 @@ import { ContractScreen } from './ContractScreen';
 declare module '@/navigation/params' {
   interface ScreenParams {
     /** `id` is the property's. */
-    BookBeds: { id: Id };
+    BookBeds: { id: Id; bedCount?: number };
     /** With `booked`, the list starts afresh, so that no filter hides the new request. */
     Bookings: { booked: Id } | undefined;
     Contracts: undefined;

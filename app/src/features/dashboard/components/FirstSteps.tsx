@@ -1,15 +1,17 @@
 import type { ReactElement } from 'react';
 import { ActionRow, Button, Card, Column, Rows, Text } from '@/components';
+import { useContracts } from '@/features/contracts';
 import { t } from '@/i18n';
 import { go } from '@/navigation/go';
 
 export function FirstSteps({ workers }: { workers: number }): ReactElement {
   const browse = (): void => go.to('Browse');
+  const hasBookedBefore = Boolean(useContracts().data?.counts.past);
   return (
     <Card gap="sm">
       <Column gap="none">
         <Text variant="heading" role="heading" aria-level={2}>
-          {t('dashboard.emptyTitle')}
+          {t(hasBookedBefore ? 'dashboard.noneCurrent' : 'dashboard.emptyTitle')}
         </Text>
         <Text variant="detail">{t('dashboard.emptyHint')}</Text>
       </Column>

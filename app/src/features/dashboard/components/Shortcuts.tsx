@@ -9,6 +9,7 @@ const shortcuts = [
   { screen: 'Browse', icon: 'search', tone: 'indigo', title: t('dashboard.browse') },
   { screen: 'ImportWorkers', icon: 'cloud-upload', tone: 'good', title: t('workers.import') },
   { screen: 'Workers', icon: 'people', tone: 'pink', title: t('menu.Workers') },
+  { screen: 'BedMap', icon: 'bed', tone: 'brand', title: t('menu.BedMap') },
   { screen: 'Maintenance', icon: 'construct', tone: 'violet', title: t('menu.Maintenance') },
   { screen: 'NewRequest', icon: 'flag', tone: 'caution', title: t('maintenance.report') },
 ] as const satisfies { screen: string; icon: IconName; tone: Tone; title: string }[];

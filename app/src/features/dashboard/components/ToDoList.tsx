@@ -1,4 +1,4 @@
-import type { Dashboard, Id } from '@housing/domain';
+import type { Dashboard } from '@housing/domain';
 import type { ComponentProps, ReactElement } from 'react';
 import { ActionRow, Card, Note, Rows, Section } from '@/components';
 import { t } from '@/i18n';
@@ -11,18 +11,16 @@ const workers = (count: number): string => t('common.workers', { count });
 
 function wayToBeds({ freeBeds, heldBeds }: Dashboard): Pick<ToDo, 'hint' | 'onPress'> {
   if (freeBeds > 0) return { hint: t('dashboard.fillHint'), onPress: () => go.to('FillBeds') };
-  if (heldBeds > 0) return { hint: t('dashboard.waitHint'), onPress: () => go.to('Bookings') };
+  if (heldBeds > 0)
+    return { hint: t('housing.awaitingApproval'), onPress: () => go.to('Bookings') };
   return { hint: t('dashboard.bookHint'), onPress: () => go.to('Browse') };
-}
-
-function openContracts([id, ...others]: Id[]): void {
-  if (id && others.length === 0) go.to('Contract', { id });
-  else go.to('Bookings');
 }
 
 /** The most urgent first. */
 function toDosOf(dashboard: Dashboard): ToDo[] {
-  const { overdueRequests, workersWithoutBed, workersNotArrived, idleBeds, heldBeds } = dashboard;
+  const { overdueRequests, workersWithoutBed, workersNotArrived, heldBeds } = dashboard;
+  // Beds are empty as a matter of course until there is a list of workers.
+  const idleContracts = dashboard.workers > 0 ? dashboard.idleContracts : [];
   const lines: (ToDo | false)[] = [
     overdueRequests > 0 && {
       icon: 'alert-circle',
@@ -38,6 +36,12 @@ function toDosOf(dashboard: Dashboard): ToDo[] {
       hint: t('dashboard.endingHint', { property: propertyName, beds: beds(bedCount) }),
       onPress: () => go.to('Contract', { id }),
     })),
+    dashboard.workers === 0 && {
+      icon: 'people',
+      title: t('dashboard.step.workers'),
+      hint: t('dashboard.addWorkersHint'),
+      onPress: () => go.to('ImportWorkers'),
+    },
     workersWithoutBed > 0 && {
       icon: 'person-add',
       tone: 'caution',
@@ -50,13 +54,13 @@ function toDosOf(dashboard: Dashboard): ToDo[] {
       hint: t('dashboard.notArrivedHint'),
       onPress: () => go.to('Workers', { status: 'notArrived' }),
     },
-    idleBeds > 0 && {
+    ...idleContracts.map(({ id, propertyName, bedCount, monthlyHalalas }): ToDo => ({
       icon: 'bed',
       tone: 'good',
-      title: t('dashboard.idle', { beds: beds(idleBeds) }),
-      hint: t('dashboard.idleHint', { cost: dashboard.idleMonthlyHalalas }),
-      onPress: () => openContracts(dashboard.idleContractIds),
-    },
+      title: t('dashboard.idle', { beds: beds(bedCount) }),
+      hint: t('dashboard.idleHint', { property: propertyName, cost: monthlyHalalas }),
+      onPress: () => go.to('Contract', { id }),
+    })),
     heldBeds > 0 && {
       icon: 'hourglass',
       tone: 'info',

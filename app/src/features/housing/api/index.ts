@@ -1,4 +1,4 @@
-import { assignmentCalls, contractCalls } from '@housing/domain';
+import { assignmentCalls } from '@housing/domain';
 import { defineMutation, definePagedQuery, defineQuery } from '@/store';
 
 export const useFillBeds = defineMutation(assignmentCalls.fill);
@@ -8,4 +8,3 @@ export const useReleaseBeds = defineMutation(assignmentCalls.release);
 export const useMarkLeft = defineMutation(assignmentCalls.markLeft);
 export const useBedChoices = definePagedQuery(assignmentCalls.bedChoices);
 export const useVacancies = defineQuery(assignmentCalls.vacancies);
-export const useGiveBackBeds = defineMutation(contractCalls.giveBack);

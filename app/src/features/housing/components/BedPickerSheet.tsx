@@ -1,10 +1,11 @@
 import { type BedChoice, type Id, isolateName } from '@housing/domain';
 import { type ReactElement, useState } from 'react';
-import { Chips, ConfirmSheet, ListCard, PagedList, SearchStrip, Sheet } from '@/components';
+import { Chips, ConfirmSheet, ListCard, PagedList, Sheet } from '@/components';
 import { useToday } from '@/hooks';
 import { t } from '@/i18n';
 import { showToast } from '@/services/toast';
 import { useAssignBed, useBedChoices } from '../api';
+import { SearchIfLong } from './SearchIfLong';
 
 interface BedPickerSheetProps {
   worker: { id: Id; name: string; bed: { bedId: Id } | null };
@@ -20,12 +21,11 @@ function BedCard({ bed, onPress }: { bed: BedChoice; onPress: () => void }): Rea
   const startsLater = startDate > useToday();
   return (
     <ListCard
-      icon={occupant ? 'swap-horizontal' : 'bed'}
-      tone={occupant ? 'brand' : 'good'}
-      title={placeOf(bed)}
+      {...(occupant ? { initial: occupant.name } : { icon: 'bed', tone: 'good' })}
+      title={occupant?.name ?? placeOf(bed)}
       subtitle={bed.propertyName}
       facts={[
-        occupant && { icon: 'person-outline', text: isolateName(occupant.name) },
+        occupant && { icon: 'bed-outline', text: placeOf(bed) },
         startsLater && { icon: 'calendar-outline', text: t('housing.from', { day: startDate }) },
         leavesOn !== null && {
           icon: 'time-outline',
@@ -76,11 +76,6 @@ export function BedPickerSheet({ worker, onClose }: BedPickerSheetProps): ReactE
         error={swapping ? undefined : assign.failure?.message}
         toolbar={
           <>
-            <SearchStrip
-              placeholder={t('housing.searchBeds')}
-              value={search}
-              onChange={setSearch}
-            />
             {worker.bed && (
               <Chips
                 value={taken}
@@ -91,6 +86,12 @@ export function BedPickerSheet({ worker, onClose }: BedPickerSheetProps): ReactE
                 ]}
               />
             )}
+            <SearchIfLong
+              query={choices}
+              placeholder={t('housing.searchBeds')}
+              value={search}
+              onChange={setSearch}
+            />
           </>
         }
       >
@@ -114,7 +115,6 @@ export function BedPickerSheet({ worker, onClose }: BedPickerSheetProps): ReactE
           message={t('housing.swapEffect', {
             name: worker.name,
             colleague: swapping.occupant.name,
-            place: placeOf(swapping),
           })}
           confirmLabel={t('housing.swap')}
           onConfirm={() => send(swapping)}

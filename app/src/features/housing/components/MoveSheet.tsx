@@ -8,7 +8,9 @@ import { BulkResult, type SelectionSheetProps } from './BulkResult';
 export function MoveSheet({ workerIds, ...exits }: SelectionSheetProps): ReactElement {
   const vacancies = useVacancies();
   const move = useMoveWorkers();
-  const [propertyId, setPropertyId] = useState<Id>();
+  const [chosenId, setChosenId] = useState<Id>();
+  const [first, second] = vacancies.data?.items ?? [];
+  const propertyId = second ? chosenId : first?.id;
   const [result, setResult] = useState<Bulk>();
   const title = t('housing.moveToProperty');
   if (result) {
@@ -47,7 +49,7 @@ export function MoveSheet({ workerIds, ...exits }: SelectionSheetProps): ReactEl
                   tone: freeBeds >= workerIds.length ? 'good' : 'caution',
                 }}
                 checked={id === propertyId}
-                onToggle={() => setPropertyId(id)}
+                onToggle={() => setChosenId(id)}
               />
             ))
           )

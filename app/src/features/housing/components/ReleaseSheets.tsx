@@ -1,4 +1,4 @@
-import type { Bulk, Id } from '@housing/domain';
+import { type Bulk, type Id, isolateName } from '@housing/domain';
 import { type ReactElement, useState } from 'react';
 import { Sheet, Text } from '@/components';
 import { useUser } from '@/hooks';
@@ -10,14 +10,20 @@ import { GiveBackOffer } from './GiveBackOffer';
 
 type Vacated = Bulk & { bedIds: Id[] };
 
-interface VacateSheetProps extends SelectionSheetProps {
+interface ReleaseSheetProps extends SelectionSheetProps {
+  /** Of a single worker, shown in place of the head count. */
+  name?: string;
+}
+
+interface VacateSheetProps extends ReleaseSheetProps {
   action: 'release' | 'markLeft';
   mutation: Mutation<{ workerIds: Id[] }, Vacated>;
 }
 
 const SUMMARIES = { release: 'housing.released', markLeft: 'housing.markedLeft' } as const;
 
-function VacateSheet({ action, mutation, workerIds, ...exits }: VacateSheetProps): ReactElement {
+function VacateSheet(props: VacateSheetProps): ReactElement {
+  const { action, mutation, workerIds, name, ...exits } = props;
   const isManager = useUser().role === 'company';
   const [result, setResult] = useState<Vacated>();
   const title = t(`housing.${action}`);
@@ -32,7 +38,7 @@ function VacateSheet({ action, mutation, workerIds, ...exits }: VacateSheetProps
   return (
     <Sheet
       title={title}
-      subtitle={t('common.workers', { count: workerIds.length })}
+      subtitle={name ? isolateName(name) : t('common.workers', { count: workerIds.length })}
       onClose={exits.onClose}
       error={mutation.failure?.message}
       action={{
@@ -47,10 +53,10 @@ function VacateSheet({ action, mutation, workerIds, ...exits }: VacateSheetProps
   );
 }
 
-export function ReleaseSheet(props: SelectionSheetProps): ReactElement {
+export function ReleaseSheet(props: ReleaseSheetProps): ReactElement {
   return <VacateSheet {...props} action="release" mutation={useReleaseBeds()} />;
 }
 
-export function MarkLeftSheet(props: SelectionSheetProps): ReactElement {
+export function MarkLeftSheet(props: ReleaseSheetProps): ReactElement {
   return <VacateSheet {...props} action="markLeft" mutation={useMarkLeft()} />;
 }

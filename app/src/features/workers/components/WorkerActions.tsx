@@ -43,8 +43,12 @@ export function WorkerActions({ worker }: { worker: WorkerDetail }): ReactElemen
       {open === 'restore' && <RestoreSheet worker={worker} onClose={close} />}
       {open === 'bed' && <BedPickerSheet worker={worker} onClose={close} />}
       {open === 'invite' && <InviteSheet worker={worker} onClose={close} />}
-      {open === 'release' && <ReleaseSheet workerIds={[worker.id]} onClose={close} />}
-      {open === 'markLeft' && <MarkLeftSheet workerIds={[worker.id]} onClose={close} />}
+      {open === 'release' && (
+        <ReleaseSheet workerIds={[worker.id]} name={worker.name} onClose={close} />
+      )}
+      {open === 'markLeft' && (
+        <MarkLeftSheet workerIds={[worker.id]} name={worker.name} onClose={close} />
+      )}
     </>
   );
 }

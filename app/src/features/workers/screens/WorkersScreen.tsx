@@ -1,4 +1,4 @@
-import type { WorkerCounts, WorkerFilter } from '@housing/domain';
+import { isolateName, type WorkerCounts, type WorkerFilter } from '@housing/domain';
 import { type ReactElement, useState } from 'react';
 import { type EmptyStateProps, PagedList, Screen, SelectAll, Shortcut } from '@/components';
 import { useSelection } from '@/hooks';
@@ -17,6 +17,12 @@ const importList = { label: t('workers.import'), onPress: () => go.to('ImportWor
 
 function headCountOf({ statuses }: WorkerCounts): number {
   return statuses.noBed + statuses.notArrived + statuses.in + statuses.onLeave;
+}
+
+/** Names what the filter sheet chose, which nothing else on the screen shows. */
+function groupsText({ propertyId, crew }: WorkerFilter, counts?: WorkerCounts): string {
+  const property = counts?.properties.find(({ id }) => id === propertyId)?.name;
+  return [property, crew].flatMap((name) => (name ? isolateName(name) : [])).join(' · ');
 }
 
 function emptyState(isFiltered: boolean, showEveryone: () => void): EmptyStateProps {
@@ -46,8 +52,11 @@ export function WorkersScreen({ route: { params } }: ScreenProps<'Workers'>): Re
     setFilter(next);
   }
 
-  const list = useWorkers(filter);
-  const counts = useWorkerCounts().data;
+  const workers = useWorkers(filter);
+  const { data: counts, failure: countsFailure } = useWorkerCounts();
+  // The counts decide how rows look, so the rows wait for them rather than be drawn twice.
+  const list =
+    counts || countsFailure ? workers : { ...workers, data: undefined, items: [], hasMore: false };
   const matchingIds = useMatchingIds();
   const workbook = useWorkersExport();
 
@@ -65,7 +74,7 @@ export function WorkersScreen({ route: { params } }: ScreenProps<'Workers'>): Re
     <Screen
       list
       title={t('workers.title')}
-      subtitle={isFiltered && headCount > 0 ? t('common.workers', { count: headCount }) : undefined}
+      subtitle={groupsText(filter, counts)}
       actions={[
         { icon: 'cloud-upload-outline', ...importList },
         total > 0 && {
