@@ -140,3 +140,61 @@ test('a preference is saved, and signing out leads to the welcome screen', async
   await app.tap(t('accounts.sample.owner'));
   await expect(page.getByRole('tab', { name: t('menu.Profile') })).toBeVisible();
 });
+
+test('a sole manager leaves, and staff name a successor and erase the data', async ({
+  app,
+  t,
+  standIn,
+  language,
+  page,
+}) => {
+  const deleteAccount = async () => {
+    await app.goTo('Profile');
+    await app.tap(t('deletion.request'));
+    await page.getByRole('dialog').waitFor();
+    await app.tap(t('deletion.request'));
+  };
+  const manager = await standIn.as('company-small');
+  await app.open(manager);
+  await deleteAccount();
+  await expect(app.text(t('deletion.requested'))).toBeVisible();
+  await expect(app.control(t('accounts.sendCode'))).toBeVisible();
+
+  await app.open('staff');
+  await app.goTo('Deletions');
+  await app.tap(t('deletion.complete'));
+  await expect(app.text(t('deletion.noSuccessor'))).toBeVisible();
+  await app.tap(t('common.cancel'));
+  await app.tap(t('deletion.nameSuccessor'));
+  await app.field(t('accounts.name')).fill('Huda Saleh');
+  await app.tap(t('accounts.byEmail'));
+  await app.field(t('accounts.email')).fill('huda@example.com');
+  await app.tap(t('common.save'));
+  await expect(app.control(t('deletion.nameSuccessor'))).toHaveCount(0);
+  await app.tap(t('deletion.complete'));
+  await page.getByRole('dialog').waitFor();
+  await app.tap(t('deletion.complete'));
+  await expect(app.text(t('deletion.none'))).toBeVisible();
+
+  await app.tap(t('common.back'));
+  await deleteAccount();
+  await expect(app.text(translate(language, 'lastLead'))).toBeVisible();
+
+  await signInByEmail(app, standIn, 'huda@example.com');
+  await expect(page.getByRole('group', { name: `${t('dashboard.booked')}: 6` })).toBeVisible();
+});
+
+test('a screen that cannot be drawn gives way to a page that leads back', async ({
+  app,
+  t,
+  page,
+}) => {
+  await app.open('worker');
+  await page.route('**/me/certificate*', (route) =>
+    route.fulfill({ json: { certificate: { issuedAt: 'never' } } }),
+  );
+  await app.tap(t('documents.certificate'));
+  await expect(app.text(t('common.crashTitle'))).toBeVisible();
+  await app.tap(t('common.retry'));
+  await expect(app.control(t('maintenance.report'))).toBeVisible();
+});

@@ -4,7 +4,7 @@ import { registerCompany, signInByEmail } from '../support/signUp';
 
 test.use({ standInSettings: { empty: true } });
 
-test('from a new install, a user signs up as a company and completes onboarding', async ({
+test('1. from a new install, a user signs up as a company and completes onboarding', async ({
   app,
   t,
   standIn,

@@ -2,7 +2,7 @@ import { formatMoney, unitCalls } from '@housing/domain';
 import { expect, test } from '../support';
 import { tenBedProperty } from '../support/booking';
 
-test('booking 4 of 10 beds shows 2,200 SAR a month and leaves 6 free', async ({
+test('2. booking 4 of 10 beds shows 2,200 SAR a month and leaves 6 free', async ({
   app,
   t,
   standIn,

@@ -2,7 +2,7 @@ import { contractCalls, translate } from '@housing/domain';
 import { expect, test } from '../support';
 import { tenBedProperty } from '../support/booking';
 
-test('booking 11 of 10 beds is refused with the number available', async ({
+test('3. booking 11 of 10 beds is refused with the number available', async ({
   app,
   t,
   standIn,

@@ -4,7 +4,7 @@ import { tenBedProperty } from '../support/booking';
 
 test.use({ standInSettings: { now: '2027-03-03T06:00:00.000Z' } });
 
-test('a contract cancelled on 15 April ends on 30 April, and its beds are free on 1 May', async ({
+test('4. a contract cancelled on 15 April ends on 30 April, and its beds are free on 1 May', async ({
   app,
   t,
   standIn,

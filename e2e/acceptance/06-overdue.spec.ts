@@ -3,7 +3,7 @@ import { expect, test } from '../support';
 
 test.use({ standInSettings: { now: '2027-07-01T07:00:00.000Z' } });
 
-test('a request filed at 10:00 is overdue at 10:00 the next day, until staff resolve it', async ({
+test('6. a request filed at 10:00 is overdue at 10:00 the next day, until staff resolve it', async ({
   app,
   t,
   standIn,

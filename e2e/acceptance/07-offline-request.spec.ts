@@ -4,7 +4,7 @@ import { expect, test } from '../support';
 
 const description = 'Sparks from the socket by the window';
 
-test('a request made offline with two photos outlasts a restart and a lost reply, and arrives once', async ({
+test('7. a request made offline with two photos outlasts a restart and a lost reply, and arrives once', async ({
   app,
   t,
   standIn,

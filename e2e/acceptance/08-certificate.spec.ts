@@ -1,6 +1,7 @@
-import { execFileSync } from 'node:child_process';
 import { certificateCalls, inviteCalls } from '@housing/domain';
 import { expect, test } from '../support';
+import { savedPdfText } from '../support/files';
+import { signInByInvite } from '../support/signUp';
 
 test('8. staff issue a certificate, and the worker shares its PDF, even offline', async ({
   app,
@@ -18,19 +19,11 @@ test('8. staff issue a certificate, and the worker shares its PDF, even offline'
 
   const manager = await standIn.as('company-large');
   const { code } = await manager.call(inviteCalls.invite, { id: workerId });
-  await app.open();
-  await app.tap(t('invites.haveCode'));
-  await app.field(t('invites.code')).fill(code);
-  await app.tap(t('accounts.signIn'));
+  await signInByInvite(app, code);
   await app.tap(t('documents.certificate'));
   await expect(app.control(t('common.share'))).toBeVisible();
 
   await app.setOffline(true);
   await app.page.reload();
-  const download = app.page.waitForEvent('download');
-  await app.tap(t('common.share'));
-  const text = execFileSync('pdftotext', [await (await download).path(), '-'], {
-    encoding: 'utf8',
-  });
-  expect(text).toContain(issued.number);
+  expect(await savedPdfText(app, t('common.share'))).toContain(issued.number);
 });

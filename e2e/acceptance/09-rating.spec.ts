@@ -2,7 +2,7 @@ import { expect, test } from '../support';
 
 test.use({ standInSettings: { now: '2027-07-15T09:00:00+03:00' } });
 
-test('a worker who has rated this month cannot rate again until the next', async ({
+test('9. a worker who has rated this month cannot rate again until the next', async ({
   app,
   t,
   standIn,

@@ -8,7 +8,7 @@ const leftOf = async (target: Locator) => (await target.boundingBox())!.x;
 
 test.skip(({ language }) => language === 'ar', 'It starts in English and switches.');
 
-test('the welcome screen switches to Arabic, right to left', async ({ app, page }) => {
+test('11. the welcome screen switches to Arabic, right to left', async ({ app, page }) => {
   await app.open();
   await app.tap('العربية');
   await expect(app.title(arabic('common.productName'))).toBeVisible();
@@ -20,7 +20,7 @@ test('the welcome screen switches to Arabic, right to left', async ({ app, page 
   expect((await app.front.innerText()).match(/[A-Za-z]+/g)).toEqual(['English']);
 });
 
-test('a signed-in manager switches to Arabic, and every tab is mirrored and in Arabic', async ({
+test('11. a signed-in manager switches to Arabic, and every tab is mirrored and in Arabic', async ({
   app,
   page,
   standIn,

@@ -22,3 +22,12 @@ export async function registerCompany(app: App, name: string, crNumber: string):
   await app.field(t('accounts.contactName')).fill('Salma Al-Harbi');
   await app.tap(t('accounts.createCompany'));
 }
+
+/** From a new install to a worker's home screen. */
+export async function signInByInvite(app: App, code: string): Promise<void> {
+  const { t } = app;
+  await app.open();
+  await app.tap(t('invites.haveCode'));
+  await app.field(t('invites.code')).fill(code);
+  await app.tap(t('accounts.signIn'));
+}

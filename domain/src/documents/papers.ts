@@ -27,7 +27,7 @@ export const documentCalls = {
     path: '/compliance-documents',
     summary: 'Licence and inspection documents by property; for a company, where it has beds',
     roles: ['company', 'staff'],
-    input: z.object(pageFields),
+    input: z.object({ ...pageFields, propertyId: idSchema.optional() }),
     reply: pageOf(complianceFileSchema),
   }),
   uploadCompliance: call({

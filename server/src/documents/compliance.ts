@@ -25,7 +25,7 @@ function isVisibleTo({ caller }: Reader): RawBuilder<boolean> {
 
 export async function listCompliance(
   reader: Reader,
-  page: PageInput,
+  { propertyId, ...page }: PageInput & { propertyId?: Id },
 ): Promise<Page<ComplianceFile>> {
   const documents = sql<ComplianceFile['documents']>`(
     select coalesce(json_agg(json_build_object('id', id::text, 'kind', kind, 'uploadedOn', uploaded_on)), '[]')
@@ -35,6 +35,7 @@ export async function listCompliance(
     .selectFrom('properties')
     .select(['id', 'name as propertyName', 'licenceNo', 'licenceExpiry', documents.as('documents')])
     .where(isVisibleTo(reader))
+    .where((eb) => eb.and(propertyId ? { id: propertyId } : {}))
     .where('id', '>', readCursor(page, idSchema) ?? '0')
     .orderBy('id')
     .limit(page.limit + 1)

@@ -1,6 +1,17 @@
-import { complianceKindSchema, type ComplianceFile, type ComplianceKind } from '@housing/domain';
+import type { ComplianceFile, ComplianceKind, Id } from '@housing/domain';
 import type { ReactElement } from 'react';
-import { Button, Column, Divider, ListCard, PagedList, Row, Text } from '@/components';
+import {
+  Button,
+  Card,
+  Column,
+  Divider,
+  ListCard,
+  PagedList,
+  QueryView,
+  Row,
+  Section,
+  Text,
+} from '@/components';
 import { useUser } from '@/hooks';
 import { t } from '@/i18n';
 import { pickFile } from '@/services/pickFile';
@@ -27,8 +38,7 @@ function DocumentSlot({
   }
 
   return (
-    <>
-      <Divider />
+    <Column gap="sm">
       <Row>
         <Column gap="none" grow>
           <Text variant="label">{t(`documents.${kind}`)}</Text>
@@ -52,7 +62,34 @@ function DocumentSlot({
       {stored && (
         <FileButtons onOpen={(action) => pdf.open({ id: stored.id }, `${kind}.pdf`, action)} />
       )}
+    </Column>
+  );
+}
+
+function DocumentSlots({ property }: { property: ComplianceFile }): ReactElement {
+  return (
+    <>
+      <DocumentSlot property={property} kind="licence" />
+      <Divider />
+      <DocumentSlot property={property} kind="inspection" />
     </>
+  );
+}
+
+/** One property's documents, for staff to upload as they review it. */
+export function ComplianceSection({ propertyId }: { propertyId: Id }): ReactElement {
+  return (
+    <Section title={t('menu.Documents')}>
+      <QueryView query={useCompliance({ propertyId })}>
+        {({ items: [property] }) =>
+          property && (
+            <Card gap="sm">
+              <DocumentSlots property={property} />
+            </Card>
+          )
+        }
+      </QueryView>
+    </Section>
   );
 }
 
@@ -74,9 +111,8 @@ export function ComplianceList(): ReactElement {
             expiry: property.licenceExpiry,
           })}
         >
-          {complianceKindSchema.options.map((kind) => (
-            <DocumentSlot key={`${property.id} ${kind}`} property={property} kind={kind} />
-          ))}
+          <Divider />
+          <DocumentSlots key={property.id} property={property} />
         </ListCard>
       )}
     />

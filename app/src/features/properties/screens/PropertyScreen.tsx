@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { QueryView, Screen, Shortcut } from '@/components';
+import { ComplianceSection } from '@/features/documents/components/ComplianceList';
 import { useUser } from '@/hooks';
 import { t } from '@/i18n';
 import { go } from '@/navigation/go';
@@ -39,6 +40,7 @@ export function PropertyScreen({ route: { params } }: ScreenProps<'Property'>): 
             )}
             <PropertyPhotos property={property} />
             <PropertySections property={property} />
+            {!isOwner && <ComplianceSection propertyId={property.id} />}
           </>
         )}
       </QueryView>
