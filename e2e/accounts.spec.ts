@@ -116,7 +116,7 @@ test('a lead adds and disables staff, and the last lead stays', async ({
   await expect(app.text(translate(language, 'lastLead'))).toBeVisible();
 });
 
-test('a preference is saved, and signing out leads to the welcome screen', async ({
+test('signing out leads to the welcome screen and leaves nothing of the user', async ({
   app,
   t,
   standIn,
@@ -125,11 +125,6 @@ test('a preference is saved, and signing out leads to the welcome screen', async
   const owner = await standIn.as('owner');
   await app.open(owner);
   await app.goTo('Profile');
-  await app.tap(t('accounts.messagesEnabled'));
-  await expect
-    .poll(() => owner.call(accountCalls.showProfile, {}))
-    .toMatchObject({ messagesEnabled: false });
-
   await app.tap(t('accounts.signOut'));
   await page.getByRole('dialog').waitFor();
   await app.tap(t('accounts.signOut'));

@@ -1,4 +1,11 @@
-import { contractCalls, documentCalls, propertyCalls, translate, unitCalls } from '@housing/domain';
+import {
+  accountCalls,
+  contractCalls,
+  documentCalls,
+  propertyCalls,
+  translate,
+  unitCalls,
+} from '@housing/domain';
 import { drawPaper } from '../server/src/sample/papers';
 import { expect, test } from './support';
 import { tenBedProperty } from './support/booking';
@@ -71,8 +78,18 @@ test('a licence warns, lapses, is renewed at the second try, and the unit return
   await app.tap(t('properties.licencesDue', { count: 1 }));
   await expect(app.control(name)).toContainText(t('properties.licence.expiring', { day }));
 
+  const mailsToOwner = async () =>
+    (await standIn.outbox()).filter(({ to }) => to === owner.user.email);
+  expect(await mailsToOwner()).toHaveLength(1);
+  await app.open(owner, 'Profile');
+  await app.tap(t('accounts.messagesEnabled'));
+  await expect
+    .poll(() => owner.call(accountCalls.showProfile, {}))
+    .toMatchObject({ messagesEnabled: false });
+
   await standIn.setClock(`${day}T00:00:00+03:00`);
   expect(await isListed()).toBe(false);
+  expect(await mailsToOwner(), 'no more mail, once it is turned off').toHaveLength(1);
   await app.open(owner);
   await app.tap(t('properties.queue.licence'));
   await expect(app.control(name)).toContainText(t('properties.status.suspended'));

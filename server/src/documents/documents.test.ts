@@ -1,13 +1,6 @@
-import {
-  assignmentCalls,
-  certificateCalls,
-  contractCalls,
-  documentCalls,
-  inviteCalls,
-} from '@housing/domain';
+import { assignmentCalls, certificateCalls, contractCalls, documentCalls } from '@housing/domain';
 import { describe, expect, test } from 'vitest';
 import { newCompany, newStaff } from '../testing/accounts';
-import { Client } from '../testing/client';
 import { housedCrew } from '../testing/housing';
 import { signInWorker } from '../testing/invites';
 import { liveProperty } from '../testing/properties';
@@ -25,29 +18,6 @@ async function certifiedCrew(count: number, propertyId?: string) {
 }
 
 const pagesOf = (bytes: Buffer) => bytes.toString('latin1').match(/\/Type\s*\/Page\b/g)?.length;
-
-test('an invite is retried on phone A, refused on B, and a new code moves the worker to B', async () => {
-  const company = await newCompany(server);
-  const id = (await housedCrew(server, company, 1)).workerIds[0]!;
-  const joinOn = async (installId: string, code: string) =>
-    new Client(
-      server.visitor.url,
-      (await server.visitor.call(inviteCalls.join, { code, installId })).token,
-    );
-  const { code } = await company.call(inviteCalls.invite, { id });
-  await joinOn('A', code);
-  await server.travelTo(at('07-01 09:05'));
-  const phoneA = await joinOn('A', code);
-  const home = await phoneA.call(inviteCalls.showHome);
-  expect(home.stay).toMatchObject({ startDate: '2027-07-01', certificate: null });
-  expect((await server.visitor.refusal(inviteCalls.join, { code, installId: 'B' })).status).toBe(
-    422,
-  );
-
-  const phoneB = await joinOn('B', (await company.call(inviteCalls.invite, { id })).code);
-  expect((await phoneA.refusal(inviteCalls.showHome)).status).toBe(401);
-  expect(await phoneB.call(inviteCalls.showHome)).toEqual(home);
-});
 
 describe('certificates', { timeout: 60_000 }, () => {
   test('are issued once per assignment, and only to workers with a bed', async () => {

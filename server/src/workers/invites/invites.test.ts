@@ -2,6 +2,7 @@ import { INVITE_ALPHABET, inviteCalls } from '@housing/domain';
 import { describe, expect, test } from 'vitest';
 import { newCompany } from '../../testing/accounts';
 import { Client } from '../../testing/client';
+import { housedCrew } from '../../testing/housing';
 import { signInWorker } from '../../testing/invites';
 import { at, useTestServer } from '../../testing/testServer';
 import { addWorkers } from '../../testing/workers';
@@ -43,6 +44,22 @@ describe('an invite code', () => {
     await joinOn('A', code);
     await server.travelTo(at('07-01 09:10'));
     expect((await server.visitor.refusal(join, { code, installId: 'A' })).status).toBe(422);
+  });
+
+  test('is retried on phone A, refused on B, and a new one moves the worker to B', async () => {
+    const company = await newCompany(server);
+    const id = (await housedCrew(server, company, 1)).workerIds[0]!;
+    const { code } = await company.call(invite, { id });
+    await joinOn('A', code);
+    await server.travelTo(at('07-01 09:05'));
+    const phoneA = await joinOn('A', code);
+    const home = await phoneA.call(showHome);
+    expect(home.stay).toMatchObject({ startDate: '2027-07-01', certificate: null });
+    expect((await server.visitor.refusal(join, { code, installId: 'B' })).status).toBe(422);
+
+    const phoneB = await joinOn('B', (await company.call(invite, { id })).code);
+    expect((await phoneA.refusal(showHome)).status).toBe(401);
+    expect(await phoneB.call(showHome)).toEqual(home);
   });
 
   test('lasts fourteen days', async () => {

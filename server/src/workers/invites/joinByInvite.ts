@@ -54,15 +54,15 @@ async function claimCode(
 
 /** The worker's account, made on first joining and again after a completed deletion. */
 async function accountOf({ db, now, language }: PublicContext, workerId: Id): Promise<Id> {
-  const { name, companyId, userId, isActive, deletedAt } = await db
+  const { name, companyId, userId, isActive } = await db
     .selectFrom('workers')
     .leftJoin('users', 'users.id', 'workers.userId')
-    .select(['workers.name', 'workers.companyId', 'userId', 'isActive', 'deletedAt'])
+    .select(['workers.name', 'workers.companyId', 'userId', 'isActive'])
     .where('workers.id', '=', workerId)
     .where('archivedAt', 'is', null)
     .executeTakeFirstOrThrow(wrongCode);
   if (userId && isActive) return userId;
-  if (userId && !deletedAt) throw refuse('accountClosed', { field: 'code' });
+  if (userId) throw refuse('accountClosed', { field: 'code' });
 
   const user = await db
     .insertInto('users')

@@ -25,7 +25,7 @@ function AddStaffSheet({ onClose }: { onClose: () => void }): ReactElement {
     send: useAddStaff().send,
     onSaved: ({ name }) => {
       onClose();
-      showToast(t('accounts.staffAdded', { name }));
+      showToast(t('accounts.canNowSignIn', { name }));
     },
   });
   return (

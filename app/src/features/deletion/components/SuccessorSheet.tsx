@@ -4,6 +4,7 @@ import { Sheet, TextField } from '@/components';
 import { AddressField } from '@/features/accounts/components/AddressField';
 import { useCallForm } from '@/hooks';
 import { t } from '@/i18n';
+import { showToast } from '@/services/toast';
 import { useNameSuccessor } from '../api';
 
 export function SuccessorSheet({
@@ -18,7 +19,10 @@ export function SuccessorSheet({
     schema: deletionCalls.nameSuccessor.input,
     defaults: { name: '', phone: '' },
     send: (successor) => send({ ...successor, id: deletion.id }),
-    onSaved: onClose,
+    onSaved: (_, { name }) => {
+      onClose();
+      showToast(t('accounts.canNowSignIn', { name }));
+    },
   });
   return (
     <Sheet

@@ -16,8 +16,7 @@ export function useWaitingReviewCount(): number | undefined {
 }
 
 /** Leads to the properties whose licence has expired or soon will. */
-function LicencesDue({ count = 0 }: { count?: number }): ReactElement | null {
-  if (count === 0) return null;
+function LicencesDue({ count }: { count: number }): ReactElement {
   return (
     <Shortcut
       icon="warning"
@@ -31,11 +30,12 @@ function LicencesDue({ count = 0 }: { count?: number }): ReactElement | null {
 /** New properties and renewed licences that wait for staff. */
 export function ReviewQueue(): ReactElement {
   const waiting = useProperties({ queue: 'review' });
+  const due = waiting.data?.queues.licence ?? 0;
   return (
     <PagedList
       query={waiting}
       empty={nothingWaiting}
-      header={<LicencesDue count={waiting.data?.queues.licence} />}
+      header={due > 0 ? <LicencesDue count={due} /> : undefined}
       renderItem={(property) => <PropertyCard property={property} />}
     />
   );
