@@ -44,7 +44,7 @@ async function houseInTwelfthBed(standIn: StandIn): Promise<Id> {
     gender: 'male',
     phone: '+966501234567',
   });
-  const beds = await company.call(assignmentCalls.bedChoices, { workerId });
+  const beds = await company.call(assignmentCalls.bedChoices, { id: workerId });
   const bedId = beds.items.find(({ label }) => label === 'B-12')!.id;
   await company.call(assignmentCalls.assign, { workerId, bedId });
   await staff.call(certificateCalls.issue, { workerIds: [workerId] });

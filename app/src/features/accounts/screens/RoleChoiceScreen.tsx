@@ -5,7 +5,7 @@ import { useCallForm, useUser } from '@/hooks';
 import { t } from '@/i18n';
 import { go } from '@/navigation/go';
 import type { Outcome } from '@/services/failure';
-import { useAppDispatch, userKnown } from '@/store';
+import { signOut, useAppDispatch, userKnown } from '@/store';
 import { useAcceptInvitation, useMyInvitations, useOnboardOwner } from '../api';
 import { addressText } from '../components/AddressField';
 
@@ -43,6 +43,7 @@ function NameSheet({ title, send, onClose }: NameSheetProps): ReactElement {
 }
 
 export function RoleChoiceScreen(): ReactElement {
+  const dispatch = useAppDispatch();
   const onboardOwner = useOnboardOwner();
   const accept = useAcceptInvitation();
   const [asking, setAsking] = useState<Omit<NameSheetProps, 'onClose'>>();
@@ -90,7 +91,15 @@ export function RoleChoiceScreen(): ReactElement {
         hint={t('accounts.asOwnerHint')}
         onPress={() => setAsking({ title: t('accounts.asOwner'), send: onboardOwner.send })}
       />
-      <Note tone="neutral" message={t('accounts.workersUseCodes')} />
+      <Note
+        tone="neutral"
+        message={t('accounts.workersUseCodes')}
+        action={{
+          kind: 'outline',
+          label: t('accounts.signOut'),
+          onPress: () => void dispatch(signOut()),
+        }}
+      />
       {asking && <NameSheet {...asking} onClose={() => setAsking(undefined)} />}
     </Screen>
   );

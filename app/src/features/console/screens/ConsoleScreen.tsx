@@ -14,7 +14,7 @@ export function ConsoleScreen(): ReactElement {
   const Queue = QUEUES[shown];
   const options = [
     { value: 'bookings', label: t('menu.Bookings'), count: useWaitingBookingCount() },
-    { value: 'jobs', label: t('maintenance.title'), count: useJobCount() },
+    { value: 'jobs', label: t('menu.Jobs'), count: useJobCount() },
     { value: 'reviews', label: t('properties.all'), count: useWaitingReviewCount() },
   ] as const;
   return (

@@ -19,7 +19,7 @@ export function PhotoStrip({ photoIds, renderCorner }: PhotoStripProps): ReactEl
       {photoIds.map((id, index) => {
         const label = t('properties.photo', { number: index + 1 });
         return (
-          <View key={id}>
+          <View key={id} style={styles.frame}>
             <ApiImage path={photoPath(id)} label={label} style={styles.photo} />
             <View style={styles.corner}>{renderCorner?.(id, label)}</View>
           </View>
@@ -30,7 +30,8 @@ export function PhotoStrip({ photoIds, renderCorner }: PhotoStripProps): ReactEl
 }
 
 const styles = StyleSheet.create({
-  strip: { gap: space.sm },
-  photo: { width: 304, height: 190, borderRadius: radius.card },
+  strip: { gap: space.sm, flexGrow: 1 },
+  frame: { width: 304, flexGrow: 1 },
+  photo: { height: 190, borderRadius: radius.card },
   corner: { position: 'absolute', top: space.sm, end: space.sm },
 });

@@ -1,4 +1,5 @@
 import {
+  isEditable,
   isolateName,
   isPublished,
   licenceState,
@@ -55,7 +56,7 @@ export function PropertyCard({ property }: { property: PropertyRow }): ReactElem
       title={property.name}
       subtitle={whereText(property)}
       pill={statusPill(property)}
-      needsAction={Boolean(warning) && property.renewalNo === null}
+      needsAction={isEditable(property.status) || (Boolean(warning) && !property.renewalNo)}
       facts={[
         {
           icon: 'bed-outline',
