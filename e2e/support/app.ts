@@ -5,7 +5,7 @@ import type { StandIn } from './standIn';
 
 const CONTROLS = ['button', 'tab', 'radio', 'checkbox', 'switch'] as const;
 
-type MenuName = TextKey extends infer Key
+export type MenuName = TextKey extends infer Key
   ? Key extends `menu.${infer Name}`
     ? Name
     : never
@@ -28,15 +28,15 @@ export class App {
   /** As on a new install, and signed in if an account is given. `screen` may be `Unit/12`. */
   async open(who?: SampleAccount | { token: string }, screen = ''): Promise<void> {
     const session = typeof who === 'string' ? await this.standIn.as(who) : who;
-    await this.page.goto(`${this.standIn.url}/health`);
-    await this.page.evaluate(
-      ({ language, token }) => {
-        localStorage.clear();
-        localStorage.setItem('language', language);
-        if (token) localStorage.setItem('token', token);
-      },
-      { language: this.language, token: session?.token },
-    );
+    const localStorage = [
+      { name: 'language', value: this.language },
+      ...(session ? [{ name: 'token', value: session.token }] : []),
+    ];
+    // A running app would write its state back.
+    await this.page.goto('about:blank');
+    await this.page
+      .context()
+      .setStorageState({ cookies: [], origins: [{ origin: this.standIn.url, localStorage }] });
     await this.page.goto(`${this.standIn.url}/app/${screen}`);
     await this.page.getByRole('heading', { level: 1 }).waitFor();
   }

@@ -3,16 +3,12 @@ import { once } from 'node:events';
 import { createInterface } from 'node:readline';
 import {
   accountCalls,
-  addressCall,
-  hasBody,
   serviceCalls,
-  type Call,
-  type CallInput,
-  type CallReply,
   type Instant,
   type SampleAccount,
   type Session,
 } from '@housing/domain';
+import { Client } from '../../server/src/testing/client';
 
 export interface StandInSettings {
   /** Where its clock stands at first. By default, the present. */
@@ -21,27 +17,18 @@ export interface StandInSettings {
   empty?: boolean;
 }
 
-/** Makes a call as one user, and throws if it is refused. */
-export type Caller = <C extends Call>(
-  call: C,
-  input: CallInput<C> & { file?: File },
-) => Promise<CallReply<C>>;
-
 export interface Account extends Session {
-  call: Caller;
+  call: Client['call'];
 }
 
-function toFormData(fields: Record<string, unknown>): FormData {
-  const { file, ...texts } = fields;
-  const form = new FormData();
-  for (const [name, value] of Object.entries(texts)) form.append(name, String(value));
-  form.append('file', file as File);
-  return form;
+interface SentMessage {
+  to: string;
+  text: string;
 }
 
 /** The real server on an in-memory database, in a process of its own. */
 export class StandIn {
-  private constructor(
+  constructor(
     readonly url: string,
     readonly stop: () => Promise<unknown>,
   ) {}
@@ -63,29 +50,10 @@ export class StandIn {
     throw new Error('The stand-in stopped before it was listening.');
   }
 
-  private async send(path: string, init: RequestInit & { json?: object } = {}): Promise<unknown> {
-    const headers = { ...init.headers, ...(init.json && { 'content-type': 'application/json' }) };
-    const body = init.json ? JSON.stringify(init.json) : init.body;
-    const reply = await fetch(this.url + path, { method: init.method, headers, body });
-    if (!reply.ok) throw new Error(`${path} gave ${reply.status}: ${await reply.text()}`);
-    return reply.headers.get('content-type')?.includes('json') ? reply.json() : reply.arrayBuffer();
-  }
-
-  caller(token?: string): Caller {
-    return async (call, input) => {
-      const { url, fields } = addressCall(call, input);
-      const init = {
-        method: call.method,
-        headers: token ? { authorization: `Bearer ${token}` } : undefined,
-      };
-      const reply = hasBody(call)
-        ? this.send(url, {
-            ...init,
-            ...(call.upload ? { body: toFormData(fields) } : { json: fields }),
-          })
-        : this.send(`${url}?${new URLSearchParams(fields as Record<string, string>)}`, init);
-      return (await reply) as never;
-    };
+  /** Makes calls as one user, and throws if one is refused. */
+  caller(token?: string): Client['call'] {
+    const client = new Client(this.url, token);
+    return client.call.bind(client);
   }
 
   async as(account: SampleAccount): Promise<Account> {
@@ -102,16 +70,21 @@ export class StandIn {
   }
 
   async setClock(now: Instant): Promise<void> {
-    await this.send('/stand-in/clock', { method: 'PUT', json: { now } });
+    const reply = await fetch(`${this.url}/stand-in/clock`, {
+      method: 'PUT',
+      headers: { 'content-type': 'application/json' },
+      body: JSON.stringify({ now }),
+    });
+    if (!reply.ok) throw new Error(`The clock was not moved: ${await reply.text()}`);
   }
 
   async now(): Promise<Instant> {
-    return (await this.caller()(serviceCalls.health, {})).now;
+    return (await this.caller()(serviceCalls.health)).now;
   }
 
-  async outbox(): Promise<{ to: string; text: string }[]> {
-    return ((await this.send('/stand-in/outbox')) as { items: { to: string; text: string }[] })
-      .items;
+  async outbox(): Promise<SentMessage[]> {
+    const reply = await fetch(`${this.url}/stand-in/outbox`);
+    return ((await reply.json()) as { items: SentMessage[] }).items;
   }
 
   async codeSentTo(address: string): Promise<string> {
