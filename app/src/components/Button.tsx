@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
-import { colors, inkColor, radius, shadows, sizes, space, tones, type Ink } from '@/theme';
+import { colors, inks, radius, shadows, sizes, space, tones, type Ink } from '@/theme';
 import { Icon, type IconName } from './Icon';
 import { Column } from './Layout';
 import { Tappable } from './Tappable';
@@ -68,7 +68,7 @@ export function Button({
           </Text>
         </View>
         {busy && (
-          <ActivityIndicator aria-hidden color={inkColor(ink)} style={StyleSheet.absoluteFill} />
+          <ActivityIndicator aria-hidden color={inks[ink]} style={StyleSheet.absoluteFill} />
         )}
       </Tappable>
       {blockedBecause ? (
@@ -112,11 +112,7 @@ export function IconButton({
         disabled && styles.blocked,
       ]}
     >
-      {busy ? (
-        <ActivityIndicator aria-hidden color={inkColor(ink)} />
-      ) : (
-        <Icon name={icon} ink={ink} />
-      )}
+      {busy ? <ActivityIndicator aria-hidden color={inks[ink]} /> : <Icon name={icon} ink={ink} />}
       {count > 0 && (
         <Text
           variant="tag"

@@ -1,6 +1,18 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
-import { colors, radius, shadows, space, tones, type Space, type Tone } from '@/theme';
+import {
+  colors,
+  gapStyles,
+  paddingStyles,
+  radius,
+  shadows,
+  space,
+  stylesFrom,
+  tintFills,
+  tones,
+  type Space,
+  type Tone,
+} from '@/theme';
 import { Tappable } from './Tappable';
 
 interface CardProps {
@@ -32,14 +44,11 @@ export function Card({
 }: CardProps): ReactElement {
   const look = [
     styles.card,
-    {
-      gap: space[gap],
-      paddingHorizontal: space[padding],
-      paddingVertical: space[rows ? 'xs' : padding],
-    },
-    tone
-      ? { backgroundColor: tones[tone][feature ? 'tint' : 'wash'], borderColor: tones[tone].tint }
-      : shadows.low,
+    gapStyles[gap],
+    paddingStyles[padding],
+    rows && styles.rows,
+    tone ? toned[tone] : styles.plain,
+    tone && feature && tintFills[tone],
     feature && styles.feature,
     needsAction && styles.needsAction,
     style,
@@ -52,6 +61,8 @@ export function Card({
   );
 }
 
+const toned = stylesFrom(tones, ({ wash, tint }) => ({ backgroundColor: wash, borderColor: tint }));
+
 const styles = StyleSheet.create({
   card: {
     backgroundColor: colors.card,
@@ -60,6 +71,8 @@ const styles = StyleSheet.create({
     borderWidth: 1,
     overflow: 'hidden',
   },
+  plain: shadows.low,
+  rows: { paddingVertical: space.xs },
   feature: { borderRadius: radius.feature },
   needsAction: { borderStartWidth: 3, borderStartColor: colors.attention },
 });

@@ -3,6 +3,7 @@ import { createContext, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { useIsOnline, useUnsentCount } from '@/hooks';
 import { format, t } from '@/i18n';
+import { useSignal, type Signal } from '@/services/signal';
 import { space, tones } from '@/theme';
 import { Icon } from './Icon';
 import { Row } from './Layout';
@@ -11,7 +12,10 @@ import { Text } from './Text';
 /** How a screen's body tells the banner the age of what it shows. */
 export const ReportUpdatedAt = createContext<((at: Instant | undefined) => void) | null>(null);
 
-export function ConnectionBanner({ updatedAt }: { updatedAt?: Instant }): ReactElement | null {
+export function ConnectionBanner(props: {
+  updatedAt: Signal<Instant | undefined>;
+}): ReactElement | null {
+  const updatedAt = useSignal(props.updatedAt);
   const unsent = useUnsentCount();
   if (useIsOnline()) return null;
   const details = [

@@ -4,7 +4,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { t } from '@/i18n';
-import { centredColumn, colors, space } from '@/theme';
+import { centredColumn, colors, sizes, space } from '@/theme';
 import { IconButton } from './Button';
 import { Initial, type IconName } from './Icon';
 import { Column, Row } from './Layout';
@@ -79,8 +79,10 @@ export function Header({
   );
 }
 
+const BAND_PADDING = 10;
+
 const styles = StyleSheet.create({
-  band: { ...centredColumn, paddingHorizontal: space.lg, paddingVertical: 10 },
-  line: { minHeight: 50 },
+  band: { ...centredColumn, paddingHorizontal: space.lg, paddingVertical: BAND_PADDING },
+  line: { minHeight: sizes.header - 2 * BAND_PADDING },
   tall: { paddingTop: space.xl, paddingBottom: space.lg },
 });

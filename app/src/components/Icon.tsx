@@ -1,8 +1,8 @@
 import Ionicons from '@expo/vector-icons/Ionicons';
 import type { ComponentProps, ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { Text as Glyph, StyleSheet, View, type StyleProp, type TextStyle } from 'react-native';
 import { isRightToLeft } from '@/i18n';
-import { colors, fonts, inkColor, tones, type Ink, type Tone } from '@/theme';
+import { colors, fonts, inkStyles, solidFills, tintFills, type Ink, type Tone } from '@/theme';
 import { Text } from './Text';
 
 export type IconName = ComponentProps<typeof Ionicons>['name'];
@@ -13,18 +13,26 @@ interface IconProps {
   name: IconName;
   size?: number;
   ink?: Ink;
+  style?: StyleProp<TextStyle>;
 }
 
-export function Icon({ name, size = 20, ink = 'second' }: IconProps): ReactElement {
+/** Drawn straight from the font, which the app loads first: a screen can hold hundreds. */
+export function Icon({ name, size = 20, ink = 'second', style }: IconProps): ReactElement {
   const isMirrored = isRightToLeft && POINTS_ALONG_THE_LINE.test(name);
   return (
-    <Ionicons
+    <Glyph
       aria-hidden
-      name={name}
-      size={size}
-      color={inkColor(ink)}
-      style={isMirrored && styles.mirrored}
-    />
+      allowFontScaling={false}
+      style={[
+        styles.glyph,
+        inkStyles[ink],
+        isMirrored && styles.mirrored,
+        { fontSize: size },
+        style,
+      ]}
+    >
+      {String.fromCodePoint(Number(Ionicons.glyphMap[name]))}
+    </Glyph>
   );
 }
 
@@ -45,9 +53,7 @@ export function IconTile({
 }: IconTileProps): ReactElement {
   const shape = { width: size, height: size, borderRadius: size * (round ? 0.5 : 0.3) };
   return (
-    <View
-      style={[styles.centred, shape, { backgroundColor: tones[tone][solid ? 'solid' : 'tint'] }]}
-    >
+    <View style={[styles.centred, (solid ? solidFills : tintFills)[tone], shape]}>
       <Icon name={icon} size={Math.round(size / 2)} ink={solid ? 'white' : tone} />
     </View>
   );
@@ -73,6 +79,7 @@ export function Initial({ name, size = 42, onBrand }: InitialProps): ReactElemen
 }
 
 const styles = StyleSheet.create({
+  glyph: { fontFamily: Ionicons.getFontFamily(), userSelect: 'none' },
   mirrored: { transform: [{ scaleX: -1 }] },
   centred: { alignItems: 'center', justifyContent: 'center' },
 });

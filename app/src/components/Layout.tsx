@@ -1,15 +1,28 @@
 import { Children, type ReactElement, type ReactNode } from 'react';
-import { View, type ViewProps, type ViewStyle } from 'react-native';
-import { space, type Space } from '@/theme';
+import { StyleSheet, View, type ViewProps } from 'react-native';
+import { gapStyles, paddingStyles, stylesFrom, type Space } from '@/theme';
 import { Text } from './Text';
 
 export { Divider } from 'react-native-paper';
 
+const places = {
+  'flex-start': 'flex-start',
+  center: 'center',
+  'flex-end': 'flex-end',
+} as const;
+const aligns = stylesFrom({ ...places, stretch: 'stretch' } as const, (alignItems) => ({
+  alignItems,
+}));
+const justifies = stylesFrom(
+  { ...places, 'space-between': 'space-between' } as const,
+  (justifyContent) => ({ justifyContent }),
+);
+
 interface StackProps extends ViewProps {
   gap?: Space;
   padding?: Space;
-  align?: ViewStyle['alignItems'];
-  justify?: ViewStyle['justifyContent'];
+  align?: keyof typeof aligns;
+  justify?: keyof typeof justifies;
   wrap?: boolean;
   grow?: boolean;
 }
@@ -24,19 +37,20 @@ export function Column({
   style,
   ...rest
 }: StackProps): ReactElement {
-  const layout: ViewStyle = {
-    gap: space[gap],
-    ...(padding && { padding: space[padding] }),
-    alignItems: align,
-    justifyContent: justify,
-    ...(wrap && { flexWrap: 'wrap' }),
-    ...(grow && { flex: 1 }),
-  };
-  return <View style={[layout, style]} {...rest} />;
+  const layout = [
+    gapStyles[gap],
+    padding && paddingStyles[padding],
+    align && aligns[align],
+    justify && justifies[justify],
+    wrap && styles.wrap,
+    grow && styles.grow,
+    style,
+  ];
+  return <View style={layout} {...rest} />;
 }
 
 export function Row({ gap = 'sm', align = 'center', style, ...rest }: StackProps): ReactElement {
-  return <Column gap={gap} align={align} style={[{ flexDirection: 'row' }, style]} {...rest} />;
+  return <Column gap={gap} align={align} style={[styles.row, style]} {...rest} />;
 }
 
 export function inRowsOf<Item>(length: number, items: readonly Item[]): Item[][] {
@@ -89,3 +103,9 @@ export function Section({ title, aside, children }: SectionProps): ReactElement 
     </Column>
   );
 }
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row' },
+  wrap: { flexWrap: 'wrap' },
+  grow: { flex: 1 },
+});

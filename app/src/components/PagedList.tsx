@@ -1,5 +1,15 @@
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
-import { useEffect, useMemo, useRef, useState, type ReactElement, type ReactNode } from 'react';
+import {
+  cloneElement,
+  startTransition,
+  useCallback,
+  useEffect,
+  useMemo,
+  useRef,
+  useState,
+  type ReactElement,
+  type ReactNode,
+} from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { PagedQuery } from '@/store';
 import { centredColumn, sizes, space } from '@/theme';
@@ -8,6 +18,10 @@ import { Column, Grid, inRowsOf } from './Layout';
 import { PullToRefresh } from './PullToRefresh';
 import { QueryFailure } from './QueryView';
 import { Skeleton } from './Skeleton';
+
+const DRAW_DISTANCE = 250;
+/** By default rows are added in twos, each time with a layout of the whole page. */
+const FIRST_BATCH = { initialDrawBatchSize: 8 };
 
 interface ListProps<Item> {
   items: readonly Item[];
@@ -34,6 +48,29 @@ export function List<Item>(props: ListProps<Item>): ReactElement {
   useEffect(() => {
     list.current?.scrollToOffset({ offset: 0, animated: false });
   }, [props.source]);
+  const renderRow = useCallback(
+    ({ item: row, index }: { item: Item[]; index: number }) => (
+      <View testID="row" style={styles.row}>
+        {columns === 1 ? (
+          renderItem(row[0] as Item, index)
+        ) : (
+          <Grid columns={columns}>
+            {row.map((item, cell) =>
+              cloneElement(renderItem(item, index * columns + cell), { key: cell }),
+            )}
+          </Grid>
+        )}
+      </View>
+    ),
+    [columns, renderItem],
+  );
+  // The rows in sight are drawn first, and those beyond it a frame later.
+  const [isDrawn, setIsDrawn] = useState(false);
+  const hasRows = rows.length > 0;
+  useEffect(() => {
+    const frame = requestAnimationFrame(() => startTransition(() => setIsDrawn(hasRows)));
+    return () => cancelAnimationFrame(frame);
+  }, [hasRows]);
   return (
     <FlashList
       ref={list}
@@ -42,21 +79,10 @@ export function List<Item>(props: ListProps<Item>): ReactElement {
         const first = row[0] as Item & { id?: string };
         return keyOf?.(first) ?? first.id ?? String(index);
       }}
-      renderItem={({ item: row, index }) => (
-        <View style={styles.row}>
-          {columns === 1 ? (
-            renderItem(row[0] as Item, index)
-          ) : (
-            <Grid columns={columns}>
-              {row.map((item, cell) => (
-                <View key={cell} style={styles.cell}>
-                  {renderItem(item, index * columns + cell)}
-                </View>
-              ))}
-            </Grid>
-          )}
-        </View>
-      )}
+      renderItem={renderRow}
+      drawDistance={isDrawn ? DRAW_DISTANCE : 0}
+      overrideProps={FIRST_BATCH}
+      tabIndex={0}
       ListHeaderComponent={<Column style={styles.header}>{header}</Column>}
       ListFooterComponent={<Column style={styles.footer}>{footer}</Column>}
       refreshControl={onRefresh && <PullToRefresh onRefresh={onRefresh} />}
@@ -120,7 +146,6 @@ const gutter = { ...centredColumn, paddingHorizontal: space.lg };
 
 const styles = StyleSheet.create({
   row: { ...gutter, paddingBottom: space.sm },
-  cell: { flexGrow: 1 },
   header: { ...gutter, paddingTop: space.md },
   footer: { ...gutter, paddingBottom: sizes.addButton + space.xxl },
 });

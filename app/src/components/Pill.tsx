@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { radius, space, tones, type Tone } from '@/theme';
+import { radius, solidFills, space, tintFills, type Tone } from '@/theme';
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
 
@@ -12,11 +12,11 @@ export interface PillProps {
 
 export function StatusPill({ label, tone, icon }: PillProps): ReactElement {
   return (
-    <View style={[styles.pill, { backgroundColor: tones[tone].tint }]}>
+    <View style={[styles.pill, tintFills[tone]]}>
       {icon ? (
         <Icon name={icon} size={13} ink={tone} />
       ) : (
-        <View style={[styles.dot, { backgroundColor: tones[tone].solid }]} />
+        <View style={[styles.dot, solidFills[tone]]} />
       )}
       <Text variant="tag" ink={tone}>
         {label}
@@ -28,7 +28,7 @@ export function StatusPill({ label, tone, icon }: PillProps): ReactElement {
 /** Squarer than a pill, for time left. From most to least urgent: bad, caution, info, good. */
 export function Badge({ label, tone, icon }: PillProps): ReactElement {
   return (
-    <View style={[styles.pill, styles.badge, { backgroundColor: tones[tone].tint }]}>
+    <View style={[styles.pill, styles.badge, tintFills[tone]]}>
       {icon && <Icon name={icon} size={13} ink={tone} />}
       <Text variant="tag" ink={tone}>
         {label}

@@ -4,6 +4,7 @@ import { useState, type ReactElement, type ReactNode } from 'react';
 import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import type { FormStatus } from '@/hooks';
+import { createSignal } from '@/services/signal';
 import { centredColumn, colors, sizes, space } from '@/theme';
 import { AddButton } from './Button';
 import { ConnectionBanner, ReportUpdatedAt } from './ConnectionBanner';
@@ -40,7 +41,7 @@ export function Screen({
   children,
   ...header
 }: ScreenProps): ReactElement {
-  const [updatedAt, setUpdatedAt] = useState<Instant>();
+  const [updatedAt] = useState(() => createSignal<Instant | undefined>(undefined));
   const isTab = useNavigation().getState()?.type === 'tab';
   const { bottom } = useSafeAreaInsets();
   const hasFooter = Boolean(footer || form?.message);
@@ -56,11 +57,12 @@ export function Screen({
         </View>
       ) : null}
       <View style={styles.body}>
-        <ReportUpdatedAt value={setUpdatedAt}>
+        <ReportUpdatedAt value={updatedAt.set}>
           {list ? (
             children
           ) : (
             <ScrollView
+              tabIndex={0}
               keyboardShouldPersistTaps="handled"
               refreshControl={onRefresh && <PullToRefresh onRefresh={onRefresh} />}
               contentContainerStyle={[styles.content, add && styles.aboveAdd]}

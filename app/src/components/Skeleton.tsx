@@ -1,50 +1,40 @@
-import { useEffect, useState, type ReactElement } from 'react';
-import { Animated, Platform, StyleSheet, View } from 'react-native';
+import { memo, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { t } from '@/i18n';
 import { colors, radius, space } from '@/theme';
-import { Card } from './Card';
-import { Column, Row } from './Layout';
-
-const HALF_PULSE_MS = 750;
+import { Pulse } from './Pulse';
 
 /** Stands where list cards are about to appear. */
-export function Skeleton({ cards = 6 }: { cards?: number }): ReactElement {
-  const [opacity] = useState(() => new Animated.Value(1));
-  useEffect(() => {
-    const timing = { duration: HALF_PULSE_MS, useNativeDriver: Platform.OS !== 'web' };
-    const pulse = Animated.loop(
-      Animated.sequence(
-        [0.5, 1].map((toValue) => Animated.timing(opacity, { ...timing, toValue })),
-      ),
-    );
-    pulse.start();
-    return () => pulse.stop();
-  }, [opacity]);
-
+export const Skeleton = memo(function Skeleton({ cards = 6 }: { cards?: number }): ReactElement {
   return (
-    <Animated.View
-      role="progressbar"
-      aria-label={t('common.loading')}
-      style={[styles.cards, { opacity }]}
-    >
+    <Pulse role="progressbar" aria-label={t('common.loading')} style={styles.cards}>
       {Array.from({ length: cards }, (_, index) => (
-        <Card key={index}>
-          <Row gap="md">
-            <View style={styles.tile} />
-            <Column gap="sm" grow>
-              <View style={[styles.line, styles.long]} />
-              <View style={styles.line} />
-            </Column>
-          </Row>
-        </Card>
+        <View key={index} style={styles.card}>
+          <View style={styles.tile} />
+          <View style={styles.lines}>
+            <View style={[styles.line, styles.long]} />
+            <View style={styles.line} />
+          </View>
+        </View>
       ))}
-    </Animated.View>
+    </Pulse>
   );
-}
+});
 
 const styles = StyleSheet.create({
   cards: { gap: space.sm },
+  card: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.md,
+    padding: space.lg,
+    borderWidth: 1,
+    borderColor: colors.hairline,
+    borderRadius: radius.card,
+    backgroundColor: colors.card,
+  },
   tile: { width: 42, height: 42, borderRadius: radius.card, backgroundColor: colors.hairline },
+  lines: { flex: 1, gap: space.sm },
   line: { width: '40%', height: 12, borderRadius: radius.badge, backgroundColor: colors.hairline },
   long: { width: '70%' },
 });

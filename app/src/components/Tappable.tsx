@@ -1,5 +1,6 @@
 import type { ReactElement, ReactNode } from 'react';
 import {
+  Platform,
   Pressable,
   StyleSheet,
   type PressableProps,
@@ -17,13 +18,28 @@ interface TappableProps extends Omit<PressableProps, 'style' | 'children' | 'onP
 }
 
 /** The base of everything that can be tapped: a thumb-sized target that shrinks when pressed. */
-export function Tappable({ label, onPress, style, ...rest }: TappableProps): ReactElement {
+export function Tappable({
+  label,
+  onPress,
+  role = 'button',
+  style,
+  ...rest
+}: TappableProps): ReactElement {
+  // On the web, Pressable answers the space bar only as a button.
+  const webKeys = {
+    onKeyDown: (event: KeyboardEvent): void => {
+      if (event.key !== ' ' || role === 'button' || rest.disabled) return;
+      event.preventDefault();
+      onPress?.();
+    },
+  };
   return (
     <Pressable
-      role="button"
+      role={role}
       aria-label={label}
       onPress={onPress && (() => onPress())}
       style={({ pressed }) => [styles.target, style, pressed && styles.pressed]}
+      {...(Platform.OS === 'web' && webKeys)}
       {...rest}
     />
   );

@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
-import type { TextProps as NativeTextProps } from 'react-native';
-import { Text as PaperText } from 'react-native-paper';
+import { Text as NativeText, StyleSheet, type TextProps as NativeTextProps } from 'react-native';
+import { direction } from '@/i18n';
 import { textEdges } from '@/i18n/layoutDirection';
-import { inkColor, typeScale, type Ink, type TextVariant } from '@/theme';
+import { inkStyles, stylesFrom, typeScale, type Ink, type TextVariant } from '@/theme';
 
 interface TextProps extends NativeTextProps {
   variant?: TextVariant;
@@ -20,17 +20,25 @@ export function Text({
   lines,
   grow,
   style,
-  children,
   ...rest
 }: TextProps): ReactElement {
-  const look = { color: inkColor(ink), textAlign: textEdges[align], flexShrink: 1 };
   return (
-    <PaperText
+    <NativeText
       numberOfLines={lines}
-      style={[typeScale[variant], look, grow && { flex: 1 }, style]}
+      style={[variants[variant], inkStyles[ink], aligns[align], grow && styles.grow, style]}
       {...rest}
-    >
-      {children}
-    </PaperText>
+    />
   );
 }
+
+const variants = stylesFrom(
+  typeScale,
+  (type) =>
+    ({
+      ...type,
+      writingDirection: direction,
+      flexShrink: 1,
+    }) as const,
+);
+const aligns = stylesFrom(textEdges, (textAlign) => ({ textAlign }));
+const styles = StyleSheet.create({ grow: { flex: 1 } });

@@ -11,7 +11,7 @@ import { Text } from './Text';
 const icons = { good: 'checkmark', bad: 'alert', brand: 'notifications' } as const;
 const STAY_MS = { good: 2800, bad: 6000, brand: 5000 };
 
-/** Touches pass through it, so it never blocks the header beneath. */
+/** It sits under the header's buttons, and touches pass through it. */
 export function ToastLayer(): ReactElement | null {
   const toast = useSignal(currentToast);
   const { top } = useSafeAreaInsets();
@@ -24,7 +24,7 @@ export function ToastLayer(): ReactElement | null {
 
   if (!toast) return null;
   return (
-    <View style={[styles.layer, { top }]}>
+    <View style={[styles.layer, { top: top + sizes.header }]}>
       <Row role="alert" gap="md" style={styles.toast}>
         <IconTile icon={icons[toast.tone]} tone={toast.tone} size={30} round />
         <Text variant="label" grow>

@@ -1,6 +1,6 @@
 import { useSyncExternalStore } from 'react';
 
-interface Signal<Value> {
+export interface Signal<Value> {
   get: () => Value;
   set: (value: Value) => void;
   subscribe: (listener: () => void) => () => void;

@@ -37,7 +37,11 @@ export const tones = {
 
 export type Tone = keyof typeof tones;
 
-const plainInks = {
+const toneInks = Object.fromEntries(Object.entries(tones).map(([tone, { text }]) => [tone, text]));
+
+/** The colours of texts and icons. */
+export const inks = {
+  ...(toneInks as Record<Tone, string>),
   main: colors.text,
   second: colors.textSecond,
   third: colors.textThird,
@@ -45,9 +49,4 @@ const plainInks = {
   soft: colors.onBrandSoft,
 };
 
-/** The colour of a text or an icon. */
-export type Ink = Tone | keyof typeof plainInks;
-
-export function inkColor(ink: Ink): string {
-  return ink in tones ? tones[ink as Tone].text : plainInks[ink as keyof typeof plainInks];
-}
+export type Ink = keyof typeof inks;

@@ -22,10 +22,11 @@ export function PickerButton({
   isWrong,
   onPress,
 }: PickerButtonProps): ReactElement {
+  const shown = text ?? t('common.choose');
   return (
-    <Tappable label={text ? `${label}: ${text}` : label} onPress={onPress} style={boxLook(isWrong)}>
+    <Tappable label={`${label}: ${shown}`} onPress={onPress} style={boxLook(isWrong)}>
       <Text ink={text ? 'main' : 'third'} lines={1} grow>
-        {text ?? t('common.choose')}
+        {shown}
       </Text>
       <Icon name={icon} size={18} ink="third" />
     </Tappable>

@@ -13,8 +13,6 @@ import { Sheet } from '../sheets/Sheet';
 import { Field, useField, type FieldProps } from './Field';
 import { PickerButton } from './PickerButton';
 
-export { PickerButton };
-
 const MOST_WITHOUT_SEARCH = 8;
 
 interface PickerProps<Value> {
@@ -24,9 +22,7 @@ interface PickerProps<Value> {
   onChange: (value: Value) => void;
 }
 
-export function OptionSheet<Value>(
-  props: PickerProps<Value> & { onClose: () => void },
-): ReactElement {
+function OptionSheet<Value>(props: PickerProps<Value> & { onClose: () => void }): ReactElement {
   const { label, options, value, onChange, onClose } = props;
   const [search, setSearch] = useState('');
   const wanted = searchForm(search);

@@ -96,6 +96,7 @@ export function SheetFrame(props: SheetFrameProps & { canDragAway: boolean }): R
                   <View style={styles.list}>{children}</View>
                 ) : (
                   <ScrollView
+                    tabIndex={0}
                     keyboardShouldPersistTaps="handled"
                     contentContainerStyle={styles.body}
                   >

@@ -1,8 +1,8 @@
 import type { BedStatus } from '@housing/domain';
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { Icon, type IconName } from '@/components';
-import { radius, tones, type Tone } from '@/theme';
+import { radius, solidFills, tintFills, type Tone } from '@/theme';
 
 /** Each status has its own sign, so that colour never carries it alone. */
 export const bedLooks: Record<BedStatus, { icon: IconName; tone: Tone }> = {
@@ -18,14 +18,20 @@ export const bedLooks: Record<BedStatus, { icon: IconName; tone: Tone }> = {
 export function BedMark({ status, size }: { status: BedStatus; size: number }): ReactElement {
   const { icon, tone } = bedLooks[status];
   const isSolid = status === 'occupied';
-  const backgroundColor = tones[tone][isSolid ? 'solid' : 'tint'];
   return (
-    <View style={[styles.mark, { width: size, height: size, backgroundColor }]}>
-      <Icon name={icon} size={Math.round(size * 0.6)} ink={isSolid ? 'white' : tone} />
-    </View>
+    <Icon
+      name={icon}
+      size={Math.round(size * 0.6)}
+      ink={isSolid ? 'white' : tone}
+      style={[
+        styles.mark,
+        (isSolid ? solidFills : tintFills)[tone],
+        { width: size, lineHeight: size },
+      ]}
+    />
   );
 }
 
 const styles = StyleSheet.create({
-  mark: { alignItems: 'center', justifyContent: 'center', borderRadius: radius.badge },
+  mark: { textAlign: 'center', borderRadius: radius.badge, overflow: 'hidden' },
 });
