@@ -63,6 +63,16 @@ describe('certificates', { timeout: 60_000 }, () => {
     expect(await staff.call(listNeedingIds)).toEqual({ ids: [first.workerId] });
   });
 
+  test('are needed by the workers of every company, who come in pages', async () => {
+    const staff = await newStaff(server);
+    const one = await housedCrew(server, await newCompany(server), 2);
+    const other = await housedCrew(server, await newCompany(server), 1);
+    const page = await staff.call(certificateCalls.listNeeding, { limit: 2 });
+    const rest = await staff.call(certificateCalls.listNeeding, { cursor: page.next! });
+    expect(page.items.map(({ workerId }) => workerId)).toEqual(one.workerIds);
+    expect(rest).toMatchObject({ items: [{ workerId: other.workerIds[0] }], next: null });
+  });
+
   test('are not issued once the licence has expired', async () => {
     const [company, staff] = [await newCompany(server), await newStaff(server)];
     const propertyId = await liveProperty(server, { licenceExpiry: '2027-07-20' });
