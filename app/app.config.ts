@@ -1,5 +1,6 @@
 import type { ExpoConfig } from 'expo/config';
 import { withEntitlementsPlist } from 'expo/config-plugins';
+import english from './locales/en.json' with { type: 'json' };
 
 const BRAND = '#2563EB';
 const { APP_ID = 'sa.workerhousing.app', GOOGLE_MAPS_ANDROID_KEY, WEB_BASE_URL } = process.env;
@@ -10,6 +11,7 @@ const config: ExpoConfig = {
   scheme: 'workerhousing',
   version: '0.1.0',
   orientation: 'portrait',
+  primaryColor: BRAND,
   extra: { hasAndroidMapKey: Boolean(GOOGLE_MAPS_ANDROID_KEY) },
   icon: './assets/icon.png',
   locales: { ar: './locales/ar.json', en: './locales/en.json' },
@@ -29,7 +31,18 @@ const config: ExpoConfig = {
     ['expo-localization', { supportedLocales: ['ar', 'en'] }],
     ['expo-splash-screen', { image: './assets/mark.png', imageWidth: 200, backgroundColor: BRAND }],
     ['expo-secure-store', { faceIDPermission: false, configureAndroidBackup: false }],
-    ['expo-image-picker', { microphonePermission: false }],
+    [
+      'expo-image-picker',
+      {
+        cameraPermission: english.ios.NSCameraUsageDescription,
+        photosPermission: english.ios.NSPhotoLibraryUsageDescription,
+        microphonePermission: false,
+      },
+    ],
+    [
+      '@react-native-community/datetimepicker',
+      { android: { datePicker: { colorAccent: { light: BRAND } } } },
+    ],
     ['expo-notifications', { icon: './assets/mark.png', color: BRAND }],
     ['react-native-maps', { androidGoogleMapsApiKey: GOOGLE_MAPS_ANDROID_KEY }],
   ],

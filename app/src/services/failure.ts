@@ -23,7 +23,7 @@ function readProblem(body: unknown): Problem | undefined {
 export function toFailure(error: unknown): Failure {
   if (!isAxiosError(error)) throw error;
   if (!error.response) {
-    const kind = error.code === 'ETIMEDOUT' ? 'timedOut' : 'unreachable';
+    const kind = error.config?.signal?.aborted ? 'timedOut' : 'unreachable';
     return { kind, message: t(`common.${kind}`) };
   }
   const { status, data } = error.response;

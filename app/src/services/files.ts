@@ -3,7 +3,10 @@ import { printAsync } from 'expo-print';
 import { shareAsync } from 'expo-sharing';
 import type { FetchedFile, FileAction, PickedFile } from './fileTypes';
 
-const downloads = (): Directory => new Directory(Paths.cache, 'downloads');
+const DOWNLOADS = 'downloads';
+
+/** Ours, and those in which the pickers and the image editor leave their copies. */
+const CACHE_FOLDERS = [DOWNLOADS, 'DocumentPicker', 'ImagePicker', 'ImageManipulator'];
 
 /** React Native's FormData takes a description of the file in place of a Blob. */
 export function toFormPart({ uri, name, mimeType }: PickedFile): Blob {
@@ -11,9 +14,9 @@ export function toFormPart({ uri, name, mimeType }: PickedFile): Blob {
 }
 
 export async function presentFile({ name, bytes }: FetchedFile, action: FileAction): Promise<void> {
-  downloads().create({ idempotent: true });
-  const file = new File(downloads(), name.replace(/[\\/:*?"<>|#%]/g, '-'));
-  file.create({ overwrite: true });
+  // Android refuses a path with a bracket or a bar in it.
+  const file = new File(Paths.cache, DOWNLOADS, name.replace(/[^\w.]/g, '-'));
+  file.create({ intermediates: true, overwrite: true });
   file.write(new Uint8Array(bytes));
   if (action === 'share' || !name.endsWith('.pdf')) return shareAsync(file.uri);
   // The system's print dialog is also its PDF preview. On iOS, closing it unprinted rejects.
@@ -22,6 +25,9 @@ export async function presentFile({ name, bytes }: FetchedFile, action: FileActi
   });
 }
 
-export function removeDownloads(): void {
-  if (downloads().exists) downloads().delete();
+export async function removeCachedFiles(): Promise<void> {
+  for (const name of CACHE_FOLDERS) {
+    const folder = new Directory(Paths.cache, name);
+    if (folder.exists) folder.delete();
+  }
 }

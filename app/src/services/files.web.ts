@@ -17,6 +17,6 @@ export async function presentFile({ name, bytes }: FetchedFile, action: FileActi
   Object.assign(document.createElement('a'), { href, download: name }).click();
 }
 
-export function removeDownloads(): void {
+export async function removeCachedFiles(): Promise<void> {
   openUrls.splice(0).forEach((url) => URL.revokeObjectURL(url));
 }

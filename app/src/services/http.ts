@@ -13,16 +13,11 @@ const FILE_TIMEOUT_MS = 120_000;
 
 /** Empty on the web, where the server that gave the page also gives the API. */
 export function apiAddress(): string {
-  return process.env.EXPO_PUBLIC_API_URL ?? '';
+  return (process.env.EXPO_PUBLIC_API_URL ?? '').replace(/\/$/, '');
 }
 
 /** Whether the server answered the last time it was tried. */
 export const isReachable = createSignal(true);
-
-const client = axios.create({
-  timeout: TIMEOUT_MS,
-  transitional: { clarifyTimeoutError: true },
-});
 
 export function authorization(): Record<string, string> {
   const token = sessionToken.get();
@@ -55,7 +50,6 @@ export function requestFor(call: Call, input?: object): AxiosRequestConfig {
     method: call.method,
     url: hasBody(call) ? url : urlOf(call, input),
     ...(hasBody(call) && { data: call.upload ? toFormData(fields) : fields }),
-    ...(call.upload && { headers: { 'Content-Type': 'multipart/form-data' } }),
     ...(call.reply === 'file' && { responseType: 'arraybuffer' }),
     ...((call.upload || call.reply === 'file') && { timeout: FILE_TIMEOUT_MS }),
   };
@@ -70,10 +64,12 @@ function noteReply(reply: AxiosResponse | undefined): void {
 /** `version` changes whenever the reply to a read does. */
 export type Answer = Outcome<unknown> & { version?: string };
 
-export async function request(config: AxiosRequestConfig): Promise<Answer> {
+export async function request({ timeout, ...config }: AxiosRequestConfig): Promise<Answer> {
+  // Not the request's own timeout, which Android reports as a lost connection.
+  const signal = AbortSignal.timeout(timeout ?? TIMEOUT_MS);
   const headers = { ...config.headers, ...authorization(), 'Accept-Language': language };
   try {
-    const reply = await client.request({ ...config, baseURL: apiAddress(), headers });
+    const reply = await axios.request({ ...config, baseURL: apiAddress(), headers, signal });
     noteReply(reply);
     return { data: reply.data, version: reply.headers.etag };
   } catch (error) {

@@ -2,6 +2,7 @@ import { createSlice, isAnyOf } from '@reduxjs/toolkit';
 import { api, type Dated } from './api';
 import { sessionExpired } from './session';
 
+/** Android cannot read back more than 2 MB of saved state, so a list keeps its first page only. */
 const MAX_COPIES = 40;
 const { read, readPages } = api.endpoints;
 
@@ -22,7 +23,8 @@ export const offlineCopiesSlice = createSlice({
       .addCase(sessionExpired, () => ({}))
       .addMatcher(isAnyOf(read.matchFulfilled, readPages.matchFulfilled), (copies, action) => {
         const { url, keptOffline } = action.meta.arg.originalArgs;
-        const pages = 'pages' in action.payload ? action.payload.pages : [action.payload];
+        const pages =
+          'pages' in action.payload ? action.payload.pages.slice(0, 1) : [action.payload];
         return keptOffline ? withCopy(copies, url, pages as Dated[]) : copies;
       })
       .addMatcher(read.matchRejected, (copies, { meta, payload }) => {

@@ -1,7 +1,7 @@
 import { accountCalls, type Session } from '@housing/domain';
 import { Image } from 'expo-image';
 import { language } from '@/i18n';
-import { removeDownloads } from '@/services/files';
+import { removeCachedFiles } from '@/services/files';
 import { sessionToken } from '@/services/token';
 import { api } from './api';
 import { sendCall } from './sendCall';
@@ -14,7 +14,7 @@ function wipeDevice(): AppThunk<Promise<void>> {
     dispatch(api.util.resetApiState());
     await Promise.allSettled([
       ...keptStates.map(async ({ wipe }) => wipe?.()),
-      (async () => removeDownloads())(),
+      removeCachedFiles(),
       Image.clearDiskCache(),
       Image.clearMemoryCache(),
     ]);

@@ -1,5 +1,5 @@
 import { fromLocalDate, toLocalDate, type Day } from '@housing/domain';
-import DateTimePicker from '@react-native-community/datetimepicker';
+import DateTimePicker, { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
 import { useState, type ReactElement } from 'react';
 import { Platform } from 'react-native';
 import { useToday } from '@/hooks';
@@ -28,9 +28,19 @@ export function DateInput({
 }: DateInputProps): ReactElement {
   const [isOpen, setIsOpen] = useState(false);
   const today = useToday();
-  const toggle = (): void => {
+  const shownDay = value || (min ?? today);
+  const calendar = {
+    mode: 'date',
+    value: toLocalDate(shownDay),
+    minimumDate: min ? toLocalDate(min) : undefined,
+    maximumDate: max ? toLocalDate(max) : undefined,
+    onValueChange: (_: unknown, date: Date) => onChange(fromLocalDate(date)),
+  } as const;
+  const open = (): void => {
+    // As a component, the dialog would return to its first day whenever the screen is redrawn.
+    if (Platform.OS === 'android') return DateTimePickerAndroid.open(calendar);
     // The iOS calendar reports changes only, so the day that it opens on counts as chosen.
-    if (!value && Platform.OS === 'ios') onChange(min ?? today);
+    if (!value) onChange(shownDay);
     setIsOpen(!isOpen);
   };
   return (
@@ -40,22 +50,14 @@ export function DateInput({
         text={value ? format.day(value) : undefined}
         icon="calendar-outline"
         isWrong={isWrong}
-        onPress={toggle}
+        onPress={open}
       />
       {isOpen && (
         <DateTimePicker
-          mode="date"
-          display={Platform.OS === 'ios' ? 'inline' : 'default'}
+          {...calendar}
+          display="inline"
           locale={`${language}@calendar=gregorian;numbers=latn`}
           accentColor={colors.brand}
-          value={toLocalDate(value || (min ?? today))}
-          minimumDate={min ? toLocalDate(min) : undefined}
-          maximumDate={max ? toLocalDate(max) : undefined}
-          onDismiss={() => setIsOpen(false)}
-          onValueChange={(_, date) => {
-            if (Platform.OS === 'android') setIsOpen(false);
-            onChange(fromLocalDate(date));
-          }}
         />
       )}
     </>

@@ -5,27 +5,31 @@ import { showToast } from '@/services/toast';
 import { sendCall, useAppDispatch } from '@/store';
 import type { PushChannel } from './channel';
 import { createLocalChannel } from './localChannel';
-import { showOnPhone } from './phoneNotifications';
+import { clearFromPhone, showOnPhone } from './phoneNotifications';
 
 /** Announces a channel's messages, and gives the function that stops it. */
-export function listenTo(channel: PushChannel, alsoOnPhone: boolean): () => void {
+export function listenTo(channel: PushChannel): () => void {
   channel.onMessage((message) => {
     showToast(message.text, 'brand');
-    if (alsoOnPhone) void showOnPhone(message);
+    void showOnPhone(message);
   });
   channel.register();
-  return channel.unregister;
+  return () => {
+    channel.unregister();
+    void clearFromPhone();
+  };
 }
 
 export function PushListener(): null {
   const dispatch = useAppDispatch();
   const { pushEnabled } = useUser();
   useEffect(() => {
+    if (!pushEnabled) return undefined;
     const channel = createLocalChannel(
       async (after) =>
         (await dispatch(sendCall(noticeCalls.list, { after, limit: 5 }))).data?.items,
     );
-    return listenTo(channel, pushEnabled);
+    return listenTo(channel);
   }, [dispatch, pushEnabled]);
   return null;
 }

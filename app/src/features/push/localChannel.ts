@@ -16,11 +16,7 @@ export function createLocalChannel(fetchNotices: FetchNotices): PushChannel {
     const notices = await fetchNotices(seen?.upTo);
     if (!handler) return;
     // What was there at the first poll is old news.
-    if (seen)
-      notices
-        ?.slice()
-        .reverse()
-        .forEach((notice) => handler?.(notice));
+    if (seen && notices) [...notices].reverse().forEach(handler);
     if (notices) seen = { upTo: notices[0]?.id ?? seen?.upTo };
     timer = setTimeout(poll, POLL_MS);
   }

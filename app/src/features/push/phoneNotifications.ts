@@ -12,6 +12,9 @@ Notifications.setNotificationHandler({
   }),
 });
 
+/** So that the next user of the phone does not read them. */
+export const clearFromPhone = Notifications.dismissAllNotificationsAsync;
+
 /** Permission is asked for here, when there is first something to show. */
 export async function showOnPhone({ id, text }: PushMessage): Promise<void> {
   // Android asks for permission only once a channel exists; elsewhere this does nothing.
