@@ -19,19 +19,16 @@ const projectFor = (platform) => ({
   displayName: platform,
   preset: `jest-expo/${platform}`,
   testMatch: ['<rootDir>/src/**/*.test.ts?(x)'],
-  resolver: 'react-native-worklets/jest/resolver',
   transformIgnorePatterns: [`/node_modules/(?!${ES_MODULES.join('|')})`],
-  moduleNameMapper: {
-    '^@/(.*)$': '<rootDir>/src/$1',
-    // There is no XMLHttpRequest here, so calls reach the stand-in through Node's sockets.
-    '^axios$': require.resolve('axios'),
-  },
+  moduleNameMapper: { '^@/(.*)$': '<rootDir>/src/$1' },
+  globalSetup: '<rootDir>/src/testing/startStandIn.ts',
+  globalTeardown: '<rootDir>/src/testing/stopStandIn.ts',
   setupFiles: ['react-native-gesture-handler/jestSetup'],
-  setupFilesAfterEnv: ['<rootDir>/src/testing/mockDevice.tsx'],
+  setupFilesAfterEnv: ['<rootDir>/src/testing/mockDevice.ts'],
 });
 
 module.exports = {
   projects: ['ios', 'android'].map(projectFor),
-  maxWorkers: 2,
-  testTimeout: 300_000,
+  // The first test of a run also compiles the parts of React Native that load on demand.
+  testTimeout: 180_000,
 };

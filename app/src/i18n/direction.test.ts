@@ -1,3 +1,4 @@
+import * as fileSystem from 'expo-file-system';
 import { device } from '@/testing/device';
 
 /** Loads the language modules afresh, as a start of the app does. */
@@ -8,6 +9,7 @@ function launch({ isRTL }: { isRTL: boolean }) {
     const reload = jest.fn();
     jest.doMock('expo', () => ({ reloadAppAsync: reload }));
     jest.doMock('react-native', () => ({ I18nManager: manager }));
+    jest.doMock('expo-file-system', () => fileSystem);
     require('./applyDirection');
     launched = {
       manager,
@@ -41,6 +43,17 @@ test('English on an Urdu phone is laid out left to right, without a restart loop
   expect(first.manager.allowRTL).toHaveBeenCalledWith(false);
   expect(first.reload).toHaveBeenCalledTimes(1);
   expect(launch({ isRTL: true }).reload).not.toHaveBeenCalled();
+});
+
+test('a new install ignores what an earlier one left in the keychain', async () => {
+  device.languageCode = 'en';
+  const first = launch({ isRTL: false });
+  first.saveLanguage('ar');
+  await first.restartIn('ar');
+
+  // Removing an app on iOS takes its files and its direction, and leaves the keychain.
+  for (const file of fileSystem.Paths.document.list()) file.delete();
+  expect(launch({ isRTL: false }).language).toBe('en');
 });
 
 test('an Arabic phone starts in Arabic, with every plural form', () => {

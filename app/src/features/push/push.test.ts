@@ -9,16 +9,26 @@ const notice = (id: string) => ({ id, text: `Notice ${id}` });
 
 afterEach(() => jest.useRealTimers());
 
-it('shows every message in the app, and on the phone only when that is wanted', async () => {
-  listenTo(createScriptedChannel([notice('1')]), false);
+test("a message shows in the app and in the phone's list, which is cleared for the next user", async () => {
+  const stop = listenTo(createScriptedChannel([notice('1')]));
   expect(currentToast.get()?.message).toBe('Notice 1');
-  listenTo(createScriptedChannel([notice('2')]), true);
   const schedule = jest.mocked(Notifications.scheduleNotificationAsync);
-  await waitFor(() => expect(schedule).toHaveBeenCalled());
-  expect(schedule.mock.calls.map(([{ content }]) => content.body)).toEqual(['Notice 2']);
+  await waitFor(() => expect(schedule.mock.lastCall?.[0].content.body).toBe('Notice 1'));
+  stop();
+  expect(Notifications.dismissAllNotificationsAsync).toHaveBeenCalled();
 });
 
-it('announces only new notices, oldest first, across a failed poll', async () => {
+test("without the phone's permission, a message shows in the app only", async () => {
+  jest
+    .mocked(Notifications.requestPermissionsAsync)
+    .mockResolvedValueOnce({ granted: false } as any);
+  listenTo(createScriptedChannel([notice('2')]));
+  await new Promise(setImmediate);
+  expect(currentToast.get()?.message).toBe('Notice 2');
+  expect(Notifications.scheduleNotificationAsync).not.toHaveBeenCalled();
+});
+
+test('announces only new notices, oldest first, across a failed poll', async () => {
   jest.useFakeTimers();
   const replies = [[notice('1')], undefined, [notice('3'), notice('2')]];
   const fetchNotices = jest.fn().mockImplementation(async () => replies.shift());

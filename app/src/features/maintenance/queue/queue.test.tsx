@@ -1,102 +1,127 @@
-import { assignmentCalls, requestCalls, workerCalls } from '@housing/domain';
-import { act, screen, waitFor } from '@testing-library/react-native';
-import { Directory, File, Paths } from 'expo-file-system';
+import { accountCalls, assignmentCalls, requestCalls } from '@housing/domain';
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { screen, waitFor } from '@testing-library/react-native';
+import { Directory, Paths } from 'expo-file-system';
+import { Linking } from 'react-native';
 import { t } from '@/i18n';
-import { go } from '@/navigation/go';
-import { pickPhotos } from '@/services/pickPhotos';
+import { removeCachedFiles } from '@/services/files';
 import {
+  callsAnswered,
+  closeApp,
   device,
   fill,
+  goTo,
+  newResident,
   openApp,
   restartApp,
   setConnected,
-  standIn,
   tap,
-  withStandIn,
 } from '@/testing';
 
-// The camera and the image editor are the device's.
-jest.mock('@/services/pickPhotos', () => ({ pickPhotos: jest.fn() }));
+const FAULT = 'Ants along the window sill';
+const PHOTO = { width: 4000, height: 3000 };
 
-withStandIn();
+let worker: Awaited<ReturnType<typeof newResident>>;
 
-const ONE_PIXEL_PNG =
-  'iVBORw0KGgoAAAANSUhEUgAAAAEAAAABCAYAAAAfFcSJAAAADUlEQVR42mNk+M9QDwADhgGAWjR9awAAAABJRU5ErkJggg==';
+beforeEach(async () => {
+  worker = await newResident();
+  await openApp(worker);
+  await screen.findByText(t('maintenance.report'));
+  await callsAnswered();
+  setConnected(false);
+  goTo('NewRequest');
+  await tap(t('maintenance.category.pest'));
+  await fill(t('newRequest.description'), FAULT);
+});
 
 const shelved = () => {
   const shelf = new Directory(Paths.document, 'unsent-photos');
   return shelf.exists ? shelf.list() : [];
 };
 
-async function reportOffline(description: string) {
-  const files = ['first.jpg', 'second.jpg'].map((name) => new File(Paths.cache, name));
-  for (const file of files) {
-    file.create({ overwrite: true });
-    file.write(new Uint8Array(Buffer.from(ONE_PIXEL_PNG, 'base64')));
-  }
-  const picked = files.map(({ uri, name }) => ({ uri, name, mimeType: 'image/jpeg' }));
-  jest.mocked(pickPhotos).mockResolvedValueOnce('denied').mockResolvedValueOnce(picked);
-
-  await openApp('worker');
-  await screen.findByText(t('maintenance.report'));
-  act(() => setConnected(false));
-  act(() => go.to('NewRequest'));
-  await tap(t('maintenance.category.pest'));
-  await fill(t('newRequest.description'), description);
-  await tap(t('newRequest.takePhoto'));
-  await screen.findByText(t('newRequest.cameraDenied'));
+async function queueWithTwoPhotos() {
+  device.photos = [PHOTO, PHOTO];
   await tap(t('newRequest.choosePhotos'));
+  await screen.findByLabelText(t('maintenance.photo', { number: 2 }));
   await tap(t('newRequest.send'));
   await screen.findByText(t('newRequest.queued'));
-  for (const file of files) file.delete();
+  expect(shelved()).toHaveLength(2);
 }
 
-async function requestsSaying(description: string) {
-  const { call } = await standIn.as('staff');
+/** The number of photos on each request that has reached the server. */
+async function arrived({ company: { call } }: typeof worker) {
   const { items } = await call(requestCalls.list, {});
-  const found = items.filter((request) => request.description === description);
-  return Promise.all(found.map(({ id }) => call(requestCalls.show, { id })));
+  const own = items.filter(({ description }) => description === FAULT);
+  return Promise.all(
+    own.map(async ({ id }) => (await call(requestCalls.show, { id })).photos.length),
+  );
 }
+
+async function expireSessionAndSignInWith(invite: () => Promise<string>) {
+  await worker.call(accountCalls.signOut, {});
+  setConnected(true);
+  await tap(t('invites.haveCode'));
+  expect(device.keychain.size).toBe(0);
+  await fill(t('invites.code'), await invite());
+  await tap(t('accounts.signIn'));
+  await screen.findByRole('tab', { name: t('menu.Requests') });
+}
+
+test('with the camera denied, the form offers settings and the request goes without photos', async () => {
+  device.allowsCamera = false;
+  await tap(t('newRequest.takePhoto'));
+  await tap(t('newRequest.openSettings'));
+  expect(Linking.openSettings).toHaveBeenCalled();
+  setConnected(true);
+  await tap(t('newRequest.send'));
+  await waitFor(async () => expect(await arrived(worker)).toEqual([0]));
+});
 
 test('a queued request outlasts a restart, an emptied cache and a lost reply, and arrives once', async () => {
-  await reportOffline('Ants along the window sill');
+  await queueWithTwoPhotos();
+  await removeCachedFiles();
   await restartApp();
-  act(() => go.to('Requests'));
+  goTo('Requests');
   await screen.findByText(t('newRequest.queued'));
 
-  device.network.losesNextReply = true;
-  act(() => setConnected(true));
+  device.losesNextReply = true;
+  setConnected(true);
+  await waitFor(() => expect(device.losesNextReply).toBe(false));
+  await restartApp();
   await waitFor(() => expect(shelved()).toEqual([]));
-  expect(device.network.losesNextReply).toBe(false);
-  const arrived = await requestsSaying('Ants along the window sill');
-  expect(arrived.map(({ photos, timeline }) => [photos.length, timeline.length])).toEqual([[2, 1]]);
+  expect(await arrived(worker)).toEqual([2]);
 });
 
-test('the next user of the phone neither sees nor sends what was queued', async () => {
-  await reportOffline('Moths inside the locker');
-  screen.unmount();
-  device.keychain.delete('token');
-  act(() => setConnected(true));
-  await act(() => new Promise((resolve) => setTimeout(resolve, 200)));
-  await openApp();
-  await tap(new RegExp(t('accounts.sample.company-small')));
+test('a queued request outlasts a 401, and is sent when the same user signs in again', async () => {
+  await queueWithTwoPhotos();
+  await expireSessionAndSignInWith(worker.invite);
   await waitFor(() => expect(shelved()).toEqual([]));
-  await tap(t('menu.Maintenance'));
-  await screen.findByText(t('maintenance.emptyTitle'));
-  expect(screen.queryByText('Moths inside the locker')).toBeNull();
-  expect(await requestsSaying('Moths inside the locker')).toEqual([]);
+  expect(await arrived(worker)).toEqual([2]);
 });
 
-test('a refused request stays as not sent, with its text and the reason', async () => {
-  await reportOffline('A wasp nest above the door');
-  const company = await standIn.as('company-large');
-  const { user } = await standIn.as('worker');
-  const { items } = await company.call(workerCalls.list, { search: user.name });
-  await company.call(assignmentCalls.release, { workerIds: items.map(({ id }) => id) });
-  act(() => setConnected(true));
+test("the next user of the phone neither sends the first one's queue nor sees what was saved", async () => {
+  await queueWithTwoPhotos();
+  const saved = () => AsyncStorage.getItem('persist:housing');
+  await waitFor(async () => expect(await saved()).toContain(FAULT));
+  expect(await saved()).toContain(worker.company.user.companyName);
+  const next = await newResident();
+  await expireSessionAndSignInWith(next.invite);
+  await callsAnswered();
+  await closeApp();
+
+  expect(await saved()).not.toContain(FAULT);
+  expect(await saved()).not.toContain(worker.company.user.companyName);
+  expect([...shelved(), ...Paths.cache.list()]).toEqual([]);
+  expect([...(await arrived(worker)), ...(await arrived(next))]).toEqual([]);
+});
+
+test('a refused request stays as not sent, with its text and the reason, until it is discarded', async () => {
+  await queueWithTwoPhotos();
+  await worker.company.call(assignmentCalls.release, { workerIds: [worker.workerId] });
+  setConnected(true);
   await screen.findByText(t('newRequest.notSent'));
-  expect(screen.getByText('A wasp nest above the door')).toBeTruthy();
-  expect(screen.getByText(/once your company has given you a bed/)).toBeTruthy();
+  expect(screen.getByText(FAULT)).toBeOnTheScreen();
+  expect(screen.getByText(/once your company has given you a bed/)).toBeOnTheScreen();
 
   await tap(t('common.discard'));
   await waitFor(() => expect(shelved()).toEqual([]));

@@ -1,0 +1,3 @@
+export { device, setConnected } from './device';
+export * from './openApp';
+export * from './standIn';

@@ -1,0 +1,3 @@
+export default async function stopStandIn(): Promise<void> {
+  await globalThis.runningStandIn?.stop();
+}
