@@ -123,7 +123,7 @@ export const colleagueCalls = {
     method: 'POST',
     path: '/colleague-invitations/:id/accept',
     summary: 'Join the inviting company as a manager',
-    roles: ['newcomer'],
+    roles: ['newcomer', 'company'],
     input: z.object({ name: personNameField }),
     reply: userSchema,
   }),

@@ -91,7 +91,8 @@ export function wholeNumberField(min: number, max: number): z.ZodType<number, nu
   return z
     .union([z.number(), z.string()])
     .transform(readWholeNumber)
-    .pipe(z.int(messageCode('wholeNumberInvalid')).pipe(z.number().min(min).max(max)));
+    .pipe(z.int(messageCode('wholeNumberInvalid')).pipe(z.number().min(min).max(max)))
+    .meta({ minimum: min, maximum: max });
 }
 
 /** A yes or no in JSON, a query string or a multipart form. */

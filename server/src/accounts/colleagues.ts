@@ -15,7 +15,7 @@ import { sendInvitation } from './sendInvitation';
 import { closeSessionsOf } from './sessions';
 import { addressField, addressText, changeUser, showUser } from './users';
 
-export function listManagers(
+function listManagers(
   { db }: Work,
   companyId: Id,
 ): Promise<Pick<User, 'id' | 'name' | 'phone' | 'email'>[]> {
@@ -78,7 +78,7 @@ export async function withdrawInvitation(
     .executeTakeFirstOrThrow(notFound);
 }
 
-export async function listMyInvitations({ db, caller }: Context<'newcomer'>): Promise<{
+export async function listMyInvitations({ db, caller }: Context): Promise<{
   items: { id: Id; companyId: Id; companyName: string }[];
   next: null;
 }> {
@@ -96,18 +96,21 @@ export async function listMyInvitations({ db, caller }: Context<'newcomer'>): Pr
 }
 
 export async function acceptInvitation(
-  context: Context<'newcomer'>,
+  outer: Context,
   { id, name }: { id: Id; name: string },
 ): Promise<User> {
-  const { items } = await listMyInvitations(context);
-  if (!items.some((invitation) => invitation.id === id)) throw notFound();
-  const { companyId } = await context.db
-    .deleteFrom('colleagueInvitations')
-    .where('id', '=', id)
-    .returning('companyId')
-    .executeTakeFirstOrThrow(notFound);
-  await takeRole(context, { role: 'company', name, companyId });
-  return showUser(context, context.caller.userId);
+  await once(outer, async (context) => {
+    const { items } = await listMyInvitations(context);
+    if (!items.some((invitation) => invitation.id === id)) throw notFound();
+    const { companyId } = await context.db
+      .deleteFrom('colleagueInvitations')
+      .where('id', '=', id)
+      .returning('companyId')
+      .executeTakeFirstOrThrow(notFound);
+    await takeRole(context, { role: 'company', name, companyId });
+    return companyId;
+  });
+  return showUser(outer, outer.caller.userId);
 }
 
 export async function removeColleague(

@@ -85,6 +85,13 @@ describe('invite codes', () => {
     expect(await from(HOME, inviteCalls.join, slip!)).toBe(200);
   });
 
+  it('can be guessed at 2,000 times a day', async () => {
+    await guess(ELSEWHERE);
+    await server.database.db.updateTable('rateLimits').set({ count: 1990 }).execute();
+    server.setClock(at('07-01 10:00'));
+    expect(await allowed(() => guess(ELSEWHERE))).toBe(10);
+  });
+
   it('let 650 workers behind one router join in a quarter of an hour, each after a typo', async () => {
     const waiting = await slips(650);
     const statuses = new Set<number>();

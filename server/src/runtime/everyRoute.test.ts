@@ -1,4 +1,4 @@
-import { EVERY_ROLE, type Call } from '@housing/domain';
+import { accountCalls, deletionCalls, EVERY_ROLE, inviteCalls, type Call } from '@housing/domain';
 import { Validator } from '@seriousme/openapi-schema-validator';
 import { expect, it } from 'vitest';
 import { Client } from '../testing/client';
@@ -82,5 +82,30 @@ it('serves every route to each role that it names, with nothing that is not for 
       expect.soft(text, name).not.toContain(ID_NUMBER_START);
     }
     if (call.method !== 'GET') await scene.rewind();
+  }
+});
+
+/** No code is kept in clear to be given again, so a replay replaces it with another. */
+const MINTS_CODES: Call[] = [inviteCalls.invite, inviteCalls.printSlips];
+/** These create nothing, and remove what a replay would need. */
+const ENDINGS: Call[] = [accountCalls.signOut, deletionCalls.request, deletionCalls.complete];
+
+it('creates nothing more, and gives the first reply, when any create is replayed', async () => {
+  const scene = await buildScene(server);
+  const rowCounts = async () =>
+    Object.entries(await scene.rewind()).map(([table, rows]) => [
+      table,
+      JSON.parse(rows ?? '[]').length,
+    ]);
+  const posts = everyAttempt(server, scene).filter(
+    ({ call, role }) => call.method === 'POST' && role !== 'public' && !ENDINGS.includes(call),
+  );
+  for (const { name, call, input, send } of posts) {
+    const post = async () => textOfReply(await send(input, { idempotencyKey: 'same' }));
+    await post();
+    const afterOne = await rowCounts();
+    const [first, second] = [await post(), await post()];
+    expect.soft(await rowCounts(), name).toEqual(afterOne);
+    if (!MINTS_CODES.includes(call)) expect.soft(second, name).toBe(first);
   }
 });

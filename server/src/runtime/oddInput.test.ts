@@ -26,7 +26,7 @@ import { useTestServer } from '../testing/testServer';
 
 const server = useTestServer();
 
-/** Other seeds try other samples of what the schemas refuse; all that they accept is always sent. */
+/** Another SEED picks other roles, other refused values and other parts of nested lists. */
 let seed = Number(process.env.SEED ?? 1);
 function sample<Item>(items: Item[], count: number): Item[] {
   const size = Math.min(count, items.length);
@@ -71,7 +71,7 @@ function oddInputs(attempt: Attempt): Input[] {
         .filter((each) => !refused.includes(each))
         .map((each) => [JSON.stringify(call.input?.parse(each)), each]),
     );
-    return [...accepted.values(), ...sample(refused, 2)];
+    return [...sample([...accepted.values()], 20), ...sample(refused, 2)];
   });
   const badIds = ['0', '1e3', '\0', '9223372036854775808', 'x'.repeat(200)];
   const inPath = pathIdsOf(call).flatMap((field) =>

@@ -1,10 +1,12 @@
 import { once } from 'node:events';
 import http from 'node:http';
 import { json } from 'node:stream/consumers';
-import { addressCall, hasBody, MAX_ROSTER_ROWS, rosterCalls } from '@housing/domain';
+import { addressCall, hasBody, MAX_ROSTER_ROWS, propertyCalls, rosterCalls } from '@housing/domain';
+import sharp from 'sharp';
 import { expect, it } from 'vitest';
 import { MEGABYTE } from '../platform/http/readInput';
-import { newCompany } from '../testing/accounts';
+import { newCompany, newOwner } from '../testing/accounts';
+import { propertyFields } from '../testing/properties';
 import { everyAttempt, fieldsOf, type Attempt } from '../testing/routeTable/attempts';
 import { buildScene } from '../testing/routeTable/scene';
 import { useTestServer } from '../testing/testServer';
@@ -54,6 +56,15 @@ it('refuses a body, file or list past its limit on every route, and names the li
       expect.soft(fields?.[field], `${name}: ${field}`).toBe(`Choose at most ${maxItems}.`);
     }
   }
+});
+
+it('refuses a small file that holds a huge picture, and names the limit', async () => {
+  const owner = await newOwner(server);
+  const draft = await owner.call(propertyCalls.add, propertyFields);
+  const create = { width: 7200, height: 7200, channels: 3, background: 'white' } as const;
+  const file = { name: 'wall.jpg', bytes: await sharp({ create }).jpeg().toBuffer() };
+  const { message } = await owner.refusal(propertyCalls.addPhoto, draft, { file });
+  expect(message).toContain('50 megapixels');
 });
 
 it('takes a pasted list of the most rows allowed, although it is over a megabyte', async () => {

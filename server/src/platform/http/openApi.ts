@@ -13,6 +13,13 @@ function content(type: string, schema: object): object {
 
 const BINARY = { type: 'string', format: 'binary' };
 
+const IDEMPOTENCY_KEY = {
+  name: 'Idempotency-Key',
+  in: 'header',
+  description: 'Sent again with the same input, it creates nothing more.',
+  schema: { type: 'string' },
+};
+
 function describeInput(call: Call): object {
   const input = jsonSchema(call.input ?? z.object({}), 'input');
   const { properties = {}, required = [] } = input;
@@ -38,7 +45,11 @@ function describeInput(call: Call): object {
         required: [...required, 'file'],
       })
     : content('application/json', input);
-  return { parameters: pathIds, requestBody };
+  const takesKey = call.method === 'POST' && call.roles !== 'public';
+  return {
+    parameters: takesKey ? [...pathIds, IDEMPOTENCY_KEY] : pathIds,
+    requestBody: { required: Boolean(call.upload) || required.length > 0, ...requestBody },
+  };
 }
 
 function describeCall(call: Call): object {

@@ -5,6 +5,12 @@ import type { FastifyInstance } from 'fastify';
 /** The build puts a hash of the content into the name of every script, font and picture. */
 const HASHED_NAME = /[.-][0-9a-f]{32}\b[^/]*$/;
 
+function cachingOf(file: string): string {
+  if (HASHED_NAME.test(file)) return 'public, max-age=31536000, immutable';
+  // Browsers ask for the icon again at every change of screen.
+  return file.endsWith('.ico') ? 'public, max-age=86400' : 'no-cache';
+}
+
 async function servePages(web: FastifyInstance, root: string): Promise<void> {
   await web.register(helmet, {
     contentSecurityPolicy: {
@@ -20,10 +26,7 @@ async function servePages(web: FastifyInstance, root: string): Promise<void> {
   await web.register(fastifyStatic, {
     root,
     preCompressed: true,
-    setHeaders(reply, file) {
-      const lasts = HASHED_NAME.test(file) ? 'public, max-age=31536000, immutable' : 'no-cache';
-      reply.header('cache-control', lasts);
-    },
+    setHeaders: (reply, file) => void reply.header('cache-control', cachingOf(file)),
   });
   // Any other address is a screen of the app, but a file of an earlier build is simply gone.
   web.setNotFoundHandler(({ url }, reply) =>

@@ -1,4 +1,4 @@
-import { accountCalls, type Call, type Role } from '@housing/domain';
+import { accountCalls, colleagueCalls, type Call, type Role } from '@housing/domain';
 import { z } from 'zod';
 import type { CallOptions } from '../client';
 import type { TestServer } from '../testServer';
@@ -38,7 +38,11 @@ export function passesSchema({ input: schema }: Call, input: Input): boolean {
 }
 
 /** These admit the role that they give, but only to replay the request that gave it. */
-const FOR_NEWCOMERS: Call[] = [accountCalls.onboardCompany, accountCalls.onboardOwner];
+const FOR_NEWCOMERS: Call[] = [
+  accountCalls.onboardCompany,
+  accountCalls.onboardOwner,
+  colleagueCalls.acceptInvitation,
+];
 
 function callersOf(call: Call): readonly Attempt['role'][] {
   if (FOR_NEWCOMERS.includes(call)) return ['newcomer'];
