@@ -27,7 +27,7 @@ export interface Resident extends Record<`${'worker' | 'bed' | 'room' | 'certifi
   workerReports: Reports;
 }
 
-type Contracts = Record<'contractId' | 'requestedId' | 'endingId', Id>;
+type Contracts = Record<'contractId' | 'requestedId' | 'endingId' | 'shrinkingId', Id>;
 type People = Record<'colleagueId' | 'invitationId', Id> & { newcomer: Client };
 
 export interface Tenant extends Contracts, People, Resident {
@@ -94,9 +94,10 @@ async function bookBeds({ server, staff, landlord }: Site, company: Client): Pro
   const agree = async (bedCount: number, propertyId?: Id): Promise<Id> =>
     (await staff.call(contractCalls.approve, await request(bedCount, propertyId))).id;
   const contractId = await agree(5);
-  await agree(1, landlord.annexId);
+  const shrinkingId = await agree(2, landlord.annexId);
+  await company.call(contractCalls.giveBack, { contractId: shrinkingId, bedCount: 1 });
   const ending = await company.call(contractCalls.cancel, { id: await agree(1) });
-  return { contractId, endingId: ending.id, requestedId: (await request(1)).id };
+  return { contractId, shrinkingId, endingId: ending.id, requestedId: (await request(1)).id };
 }
 
 async function house(

@@ -97,6 +97,7 @@ function contractCalls(party: Party): Valid[] {
     ...withId(requestedId, contracts.approve, contracts.withdraw),
     valid(contracts.reject, { id: requestedId, reason }),
     valid(contracts.undoCancel, { id: party.endingId }),
+    valid(contracts.undoGiveBack, { id: party.shrinkingId }),
     valid(contracts.renew, { id: contractId, terms: 1 }),
     valid(contracts.giveBack, { contractId, bedCount: 1 }),
     valid(contracts.giveBack, { bedIds: [party.bedId] }),
