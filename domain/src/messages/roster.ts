@@ -16,6 +16,10 @@ export const rosterMessages = catalogue(
     rosterNoIdColumn:
       'No column holds ID or iqama numbers (10 digits, starting with 1 or 2). Add one headed “Iqama number”.',
     rosterNoNameColumn: 'We cannot tell which column holds the names. Give it the heading “Name”.',
+    rosterOneColumn:
+      'Each worker’s details are all in one cell. Split them into columns (in Excel: Data, Text to Columns) and save again.',
+    rosterSideBySide:
+      '“{{heading, name}}” heads two columns, as if two lists stood side by side. Put one under the other.',
     rosterTwoIdColumns:
       'Both “{{first, name}}” and “{{second, name}}” look like ID numbers. Give the right one the heading “Iqama number”.',
     rowIdMissing: 'The ID or iqama number is missing.',
@@ -44,6 +48,10 @@ export const rosterMessages = catalogue(
     rosterNoIdColumn:
       'لا يوجد عمود لأرقام الهوية أو الإقامة (10 أرقام تبدأ بـ 1 أو 2). أضف عمودًا بعنوان «رقم الإقامة».',
     rosterNoNameColumn: 'لم نتعرّف على عمود الأسماء. اجعل عنوانه «الاسم».',
+    rosterOneColumn:
+      'بيانات كل عامل مجموعة في خلية واحدة. وزّعها على أعمدة (في Excel: بيانات، النص إلى أعمدة) ثم احفظ الملف.',
+    rosterSideBySide:
+      'العنوان «{{heading, name}}» فوق عمودين، وكأن في الملف قائمتين متجاورتين. ضع إحداهما تحت الأخرى.',
     rosterTwoIdColumns:
       'يبدو أن في «{{first, name}}» و«{{second, name}}» أرقام هوية. اجعل عنوان العمود الصحيح «رقم الإقامة».',
     rowIdMissing: 'رقم الهوية أو الإقامة غير مذكور.',

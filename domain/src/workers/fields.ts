@@ -4,11 +4,16 @@ import { genderSchema, idNumberField, lineField, orBlank, phoneField } from '../
 import { messageCode } from '../messages';
 import { NATIONALITIES } from './nationalities';
 
-/** What a wrong encoding leaves of a name: `???`, `�`, `Ø§Ù„`, or Arabic inside a Latin word. */
-const GARBLED = /\?|\ufffd|[ÃØÙ][\u0080-\u00bf\u2010-\u2030]|[a-z][\u0621-\u0652]|[طظ][§±¹¯³]/i;
+/** What a wrong encoding leaves of a name. */
+const GARBLED = [
+  /[?\ufffd]/, // ??? ????
+  /[ÃØÙ][\u0080-\u00bf\u2010-\u2030]|[طظ][§±¹¯³]/, // Ø§Ù„
+  /[a-z][\u0621-\u06d3]|[\u0621-\u06d3][a-zà-ÿ]/i, // Two scripts in one word
+  /[a-z][–—‡][a-z]/, // Ni–o
+];
 
 export const workerNameField = personNameField
-  .refine((name) => !GARBLED.test(name), messageCode('nameGarbled'))
+  .refine((name) => !GARBLED.some((sign) => sign.test(name)), messageCode('nameGarbled'))
   .regex(/\p{L}/u, messageCode('nameWithoutLetters'));
 
 export const nationalityField = z

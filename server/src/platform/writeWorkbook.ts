@@ -1,10 +1,15 @@
 import { type Language, type MessageCode, translate } from '@housing/domain';
-import writeXlsxFile from 'write-excel-file/node';
+import writeXlsxFile, { type Cell } from 'write-excel-file/node';
 
 export interface SheetColumn<Row> {
   heading: MessageCode;
   width: number;
   cell: (row: Row, language: Language) => string | null | undefined;
+}
+
+/** Styling is slow, so only what Excel would reread when edited is also formatted as text. */
+function textCell(text: string | null | undefined): Cell {
+  return text && /^\P{L}/u.test(text) ? { value: text, type: String, format: '@' } : text;
 }
 
 /** Every cell is text, so no number loses digits and nothing typed becomes a formula. */
@@ -18,13 +23,7 @@ export function writeWorkbook<Row>(
     value: translate(language, heading),
     fontWeight: 'bold' as const,
   }));
-  const cells = rows.map((row) =>
-    columns.map(({ cell }) => ({
-      value: cell(row, language) ?? undefined,
-      type: String,
-      format: '@',
-    })),
-  );
+  const cells = rows.map((row) => columns.map(({ cell }) => textCell(cell(row, language))));
   return writeXlsxFile([headings, ...cells], {
     sheet: translate(language, title),
     columns: columns.map(({ width }) => ({ width })),

@@ -19,7 +19,8 @@ const GENDER_WORDS: Record<Gender, string[]> = {
 
 /** A cell's text, or '' where it holds only a mark for "nothing here". */
 export function cellText(cell: string): string {
-  const text = tidyLine(cell);
+  // Excel keeps a cell as text when it is written ="0501234567".
+  const text = tidyLine(cell).replace(/^=?" ?(.*?) ?"$/, '$1');
   return NOTHING.test(text) ? '' : text;
 }
 
@@ -30,6 +31,7 @@ export function wordsOf(text: string): string[] {
 
 /** Undoes what spreadsheets do to long numbers, as far as no digit was lost. */
 export function numberText(cell: string): string {
+  if (/^\+?\d+$/.test(cell)) return cell;
   const text = latinDigits(cell)
     .normalize('NFKC')
     .replace(/^['‘’`]/, '');
@@ -46,8 +48,12 @@ export function isShortenedNumber(cell: string): boolean {
   return SCIENTIFIC.test(numberText(cell));
 }
 
+export function hasDigits(cell: string): boolean {
+  return /\p{Nd}/u.test(cell);
+}
+
 export function isIdNumber(cell: string): boolean {
-  return cell.length >= 10 && idNumberField.safeParse(numberText(cell)).success;
+  return cell.length >= 10 && hasDigits(cell) && idNumberField.safeParse(numberText(cell)).success;
 }
 
 /** The first number, where a cell lists several. */

@@ -8,6 +8,7 @@ import { Unreadable } from './unreadable';
 export interface Column {
   index: number;
   heading: string;
+  hasHeading: boolean;
   meaning?: Meaning;
   /** Some of its cells that are not blank. */
   sample: string[];
@@ -34,8 +35,9 @@ function columnsOf({ headings, rows }: Table): Column[] {
   return [...samples]
     .sort(([left], [right]) => left - right)
     .map(([index, sample]) => {
-      const heading = headings[index] || columnLetter(index);
-      return { index, heading, meaning: meaningOf(headings[index] ?? ''), sample };
+      const written = headings[index] ?? '';
+      const heading = written || columnLetter(index);
+      return { index, heading, hasHeading: written !== '', meaning: meaningOf(written), sample };
     });
 }
 
@@ -49,6 +51,22 @@ function looksLikeId(cell: string): boolean {
 
 function looksLikeName(cell: string): boolean {
   return /^[\p{L}\p{M}\s.,'’-]{2,}$/u.test(cell);
+}
+
+function isOneWord(column: Column): boolean {
+  return shareOf(column, (cell) => cell.includes(' ')) < 0.5;
+}
+
+/** The same heading over different numbers starts a second list, which would go unread. */
+function refuseListsSideBySide(idColumns: Column[]): void {
+  const [first, ...others] = idColumns;
+  const twin = others
+    .filter(varies)
+    .find(
+      ({ heading, sample }) =>
+        heading === first?.heading && sample.some((cell) => !first.sample.includes(cell)),
+    );
+  if (twin) throw new Unreadable('rosterSideBySide', { heading: twin.heading });
 }
 
 /** An employer's number or a job title repeats down its column; IDs and names hardly do. */
@@ -74,6 +92,7 @@ export function layoutOf(table: Table): Layout {
   }
 
   function findIdNumbers(): Column[] {
+    refuseListsSideBySide(headed('idNumber'));
     if (headed('idNumber').length > 0) return find('idNumber', looksLikeId);
     const called = headed('maybeIdNumber').filter((column) => column.sample.some(looksLikeId));
     const [first, second] =
@@ -83,18 +102,23 @@ export function layoutOf(table: Table): Layout {
     throw new Unreadable('rosterTwoIdColumns', { first: first.heading, second: second.heading });
   }
 
+  function mergedAfter({ index }: Column): Column[] {
+    const next = [...unclaimed].find((column) => column.index === index + 1);
+    if (!next || next.hasHeading || shareOf(next, looksLikeName) < 0.5) return [];
+    return [next, ...mergedAfter(next)];
+  }
+
   function findNames(): Pick<Layout, 'name' | 'nameParts'> {
     const name = headed('name');
     const parts = NAME_PARTS.flatMap((part) => headed(part).slice(0, 1));
     if (headed('firstName').length > 0) return { name, nameParts: parts };
-    // "Name" beside "Surname" is the given name alone.
-    const isGivenName = name[0] && shareOf(name[0], (cell) => cell.includes(' ')) < 0.5;
-    if (isGivenName && headed('lastName').length > 0) {
-      return { name: [], nameParts: [...name.slice(0, 1), ...parts] };
-    }
+    // "Name" holds the given name alone beside "Surname", or where it is merged over the parts.
+    const [given] = name;
+    const rest = given && (headed('lastName').length > 0 ? parts : mergedAfter(given));
+    if (given && rest?.length && isOneWord(given)) return { name: [], nameParts: [given, ...rest] };
     if (name.length > 0) return { name, nameParts: [] };
     const wordy = find('name', looksLikeName).filter(varies);
-    const full = wordy.filter((column) => shareOf(column, (cell) => cell.includes(' ')) > 0.5);
+    const full = wordy.filter((column) => !isOneWord(column));
     const candidates = wordy.length > 1 ? full : wordy;
     if (candidates.length !== 1) throw new Unreadable('rosterNoNameColumn');
     return { name: candidates, nameParts: [] };

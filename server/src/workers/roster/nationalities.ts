@@ -57,6 +57,8 @@ const codesByKey = indexNames();
 
 /** The ISO code for a country, an adjective or a code, in either language or both. */
 export function readNationality(cell: string): string | undefined {
+  // A wrong encoding leaves stray letters, which must not pass for a country's code.
+  if (/[à-ÿ][\u0621-\u06ff]|[\u0621-\u06ff][à-ÿ]/u.test(cell)) return undefined;
   const scripts = [cell.replace(/[\u0600-\u06ff]/g, ''), cell.replace(/\p{Script=Latin}/gu, '')];
   const codes = new Set(scripts.map(keyOf).flatMap((key) => (key && codesByKey.get(key)) || []));
   return codes.size === 1 ? [...codes][0] : undefined;

@@ -1,4 +1,5 @@
 import { countryNames, NATIONALITIES } from '@housing/domain';
+import iconv from 'iconv-lite';
 import { describe, expect, test } from 'vitest';
 import writeXlsxFile from 'write-excel-file/node';
 import { readNationality } from './nationalities';
@@ -53,6 +54,16 @@ describe('a list gives the same worker', () => {
       'Name,Surname,Iqama,Nationality,Mobile',
       'Arif,Kamal Butt,2255512575,IN,0560220922',
     ],
+    [
+      'with Name merged over its parts',
+      'Name,,,Iqama,Nationality,Mobile',
+      'Arif,Kamal,Butt,2255512575,IN,0560220922',
+    ],
+    [
+      'with Iqama merged over two lines',
+      'Name,Iqama,,Nationality,Mobile\n,Number,Expiry,,',
+      'Arif Kamal Butt,2255512575,2028-01-01,IN,0560220922',
+    ],
     ['as Excel guards numbers', HEADINGS, `Arif Kamal Butt,="2255512575",India,'0560220922`],
     [
       'as Excel formats numbers',
@@ -101,6 +112,24 @@ test('keeps no column that it does not use', () => {
   ).toEqual([{ ...arif, gender: 'female', crew: 'Steel' }]);
 });
 
+test('keeps the upper line of merged headings where the lower one is blank', () => {
+  expect(workersIn('Name,,Iqama,Crew', 'First,Last,,', 'Arif,Butt,2255512575,Steel')).toMatchObject(
+    [{ name: 'Arif Butt', crew: 'Steel' }],
+  );
+});
+
+test('reads an Arabic name that comes late in a long Windows-1256 file', async () => {
+  const lines = [HEADINGS, ...Array<string>(6000).fill(ARIF), 'محمد علي,2636343332,Egypt,'];
+  const [sheet] = await readFile(Buffer.from(iconv.encode(lines.join('\r\n'), 'windows-1256')));
+  expect(sheet?.rows.at(-1)?.cells[0]).toBe('محمد علي');
+});
+
+test('refuses a name or nationality that another encoding garbled', () => {
+  expect(read(HEADINGS, 'قükrü Ali,2255512575,سعêدê,').refused[0]?.message).toMatch(
+    /unreadable.*not a nationality/,
+  );
+});
+
 test('reads marks for nothing as blank', () => {
   expect(workersIn(HEADINGS, 'Arif Butt,2255512575,N/A,-')).toMatchObject([
     { nationality: null, phone: null },
@@ -139,6 +168,8 @@ test.each([
   ['rosterNoIdColumn', ['Name,Employee ID,Nationality', 'Arif Butt,1042,India']],
   ['rosterNoNameColumn', ['Arif Butt,Steel Fixer,2255512575,India']],
   ['rosterTwoIdColumns', ['Arif Butt,1000000001,2255512575,India']],
+  ['rosterSideBySide', [`${HEADINGS},,${HEADINGS}`, `${ARIF},,${JOMAR}`]],
+  ['rosterOneColumn', [`"${HEADINGS}"`, `"${ARIF}"`]],
   ['rosterOpenQuote', [HEADINGS, `"${ARIF}`, JOMAR]],
   ['rosterNotSpreadsheet', ['<html><table><tr><td>Name']],
 ])('names the cause %s instead of guessing', (code, lines) => {

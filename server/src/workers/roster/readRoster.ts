@@ -7,10 +7,10 @@ import {
   translate,
 } from '@housing/domain';
 import { type Layout, layoutOf } from './columns';
-import { type ListedWorker, readRow } from './rows';
+import { type ListedWorker, rowReader } from './rows';
 import type { Sheet } from './sheets';
-import { holdsId, type Table, tablesOf } from './tables';
-import { Unreadable } from './unreadable';
+import { holdsId, isUnsplit, type Table, tablesOf } from './tables';
+import { tooManyRows, Unreadable } from './unreadable';
 
 export type RowPlace = Omit<RefusedRow, 'message'>;
 
@@ -21,14 +21,7 @@ export interface Roster {
   refused: RefusedRow[];
 }
 
-/** Titles, headings and totals, beyond the rows of workers that are allowed. */
-const SPARE_ROWS = 2000;
 const MAX_HEADING_LENGTH = 60;
-
-function refuseBeyond(rowCount: number, limit: number): void {
-  if (rowCount <= limit) return;
-  throw new Unreadable('rosterTooManyRows', { limit: MAX_ROSTER_ROWS.toLocaleString('en') });
-}
 
 interface List {
   table: Table;
@@ -37,7 +30,6 @@ interface List {
 
 /** Beside a real list a cover sheet is left out, but a table of IDs that cannot be read is told. */
 function listsIn(sheets: Sheet[], language: Language): { lists: List[]; refused: RefusedRow[] } {
-  for (const { rows } of sheets) refuseBeyond(rows.length, MAX_ROSTER_ROWS + SPARE_ROWS);
   const lists: List[] = [];
   const refused: RefusedRow[] = [];
   let firstFault: Unreadable | undefined;
@@ -53,7 +45,10 @@ function listsIn(sheets: Sheet[], language: Language): { lists: List[]; refused:
         refused.push({ row: first.number, sheet: table.sheet || null, name: '', message });
     }
   }
-  if (lists.length === 0) throw firstFault ?? new Unreadable('rosterEmpty');
+  if (lists.length === 0) {
+    if (sheets.some(({ rows }) => rows.some(isUnsplit))) throw new Unreadable('rosterOneColumn');
+    throw firstFault ?? new Unreadable('rosterEmpty');
+  }
   const sure = lists.filter(
     ({ table, layout }) => table.headings.length + layout.nationality.length > 0,
   );
@@ -81,8 +76,9 @@ export function readRoster(sheets: Sheet[], language: Language): Roster {
   const namesSheets = new Set(lists.map(({ table }) => table.sheet)).size > 1;
   const accepted = new Map<string, Roster['accepted'][number]>();
   for (const { table, layout } of lists) {
+    const readRow = rowReader(layout, language);
     for (const { number, cells } of table.rows) {
-      const reading = readRow(cells, layout, language);
+      const reading = readRow(cells);
       if (!reading) continue;
       const place = { row: number, sheet: namesSheets ? table.sheet : null, name: reading.name };
       const earlier = 'worker' in reading && accepted.get(reading.worker.idNumber);
@@ -90,7 +86,7 @@ export function readRoster(sheets: Sheet[], language: Language): Roster {
       else if (earlier)
         refused.push({ ...place, message: repeatMessage(place, earlier.place, language) });
       else accepted.set(reading.worker.idNumber, { place, worker: reading.worker });
-      refuseBeyond(accepted.size + refused.length, MAX_ROSTER_ROWS);
+      if (accepted.size + refused.length > MAX_ROSTER_ROWS) throw tooManyRows();
     }
   }
   const columns = matchedColumns(lists.map(({ layout }) => layout));

@@ -1,10 +1,11 @@
+import { MAX_ROSTER_MEGABYTES, MAX_ROSTER_ROWS } from '@housing/domain';
 import { Unzip, UnzipInflate } from 'fflate';
 import iconv from 'iconv-lite';
-import { detect } from 'jschardet';
+import { chardet } from 'jschardet';
 import Papa from 'papaparse';
 import readXlsxFile from 'read-excel-file/node';
 import { cellText, isIdNumber } from './cells';
-import { Unreadable } from './unreadable';
+import { tooManyRows, Unreadable } from './unreadable';
 
 export interface Row {
   /** As a spreadsheet shows it. */
@@ -18,6 +19,8 @@ export interface Sheet {
   rows: Row[];
 }
 
+/** Titles, headings and totals, beyond the rows of workers that are allowed. */
+const SPARE_ROWS = 2000;
 const MAX_UNPACKED_BYTES = 40 * 2 ** 20;
 const UNPACK_STEP_BYTES = 4096;
 const ENCODINGS = ['utf-8', 'utf-16', 'windows-1256'];
@@ -25,12 +28,14 @@ const DELIMITERS = [',', '\t', ';', '|', '،', '؛'];
 const ZIP_SIGNATURE = '504b0304';
 const OLD_OFFICE_SIGNATURE = 'd0cf11e0';
 
-function toSheet(name: string, rows: unknown[][]): Sheet {
-  const numbered = rows.map((cells, index) => ({
-    number: index + 1,
-    cells: cells.map((cell) => cellText(String(cell ?? ''))),
-  }));
-  return { name, rows: numbered.filter(({ cells }) => cells.some(Boolean)) };
+function toSheet(name: string, data: unknown[][]): Sheet {
+  const rows: Row[] = [];
+  data.forEach((values, index) => {
+    const cells = values.map((value) => cellText(String(value ?? '')));
+    if (cells.some(Boolean)) rows.push({ number: index + 1, cells });
+    if (rows.length > MAX_ROSTER_ROWS + SPARE_ROWS) throw tooManyRows();
+  });
+  return { name, rows };
 }
 
 /** Sizes that an archive declares can lie, so the bytes are counted as they come out. */
@@ -59,23 +64,29 @@ async function readWorkbook(bytes: Buffer): Promise<Sheet[]> {
 /** Titles and notes mislead a count of separators; the right one sets the ID numbers apart. */
 function delimiterOf(text: string): string | undefined {
   return DELIMITERS.find((delimiter) =>
-    Papa.parse<string[]>(text, { delimiter, preview: 50 }).data.some(
+    Papa.parse<string[]>(text, { delimiter, preview: 200 }).data.some(
       (cells) => cells.length > 1 && cells.some(isIdNumber),
     ),
   );
 }
 
 export function readText(text: string): Sheet[] {
-  if (/^\s*([<{]|%PDF)|\0\0/.test(text.slice(0, 500))) throw new Unreadable('rosterNotSpreadsheet');
+  if (/^\s*([<{]|%PDF|\ufffe)|\0\0/.test(text.slice(0, 500)))
+    throw new Unreadable('rosterNotSpreadsheet');
   const lines = text.replace(/\r+\n?/g, '\n');
-  const { data, errors } = Papa.parse<string[]>(lines, {
-    delimiter: delimiterOf(lines),
-    // Excel keeps a cell as text when it is written ="0501234567".
-    transform: (cell) => cell.trim().replace(/^=?"(.*)"$/, '$1'),
-  });
+  const { data, errors } = Papa.parse<string[]>(lines, { delimiter: delimiterOf(lines) });
   const openQuote = errors.find(({ type }) => type === 'Quotes');
   if (openQuote) throw new Unreadable('rosterOpenQuote', { row: (openQuote.row ?? 0) + 1 });
   return [toSheet('', data)];
+}
+
+function decode(bytes: Buffer): string {
+  const options = { includeEncodings: ENCODINGS, maxBytes: MAX_ROSTER_MEGABYTES * 2 ** 20 };
+  try {
+    return iconv.decode(bytes, String(chardet.detect(bytes, options).encoding));
+  } catch {
+    throw new Unreadable('rosterNotSpreadsheet');
+  }
 }
 
 /** Goes by the content, since a file's name often says otherwise. */
@@ -83,8 +94,5 @@ export async function readFile(bytes: Buffer): Promise<Sheet[]> {
   const signature = bytes.toString('hex', 0, 4);
   if (signature === ZIP_SIGNATURE) return readWorkbook(bytes);
   if (signature === OLD_OFFICE_SIGNATURE) throw new Unreadable('rosterOldExcel');
-  if (bytes.length === 0) throw new Unreadable('rosterEmpty');
-  const { encoding } = detect(bytes, { detectEncodings: ENCODINGS });
-  if (!encoding) throw new Unreadable('rosterNotSpreadsheet');
-  return readText(iconv.decode(bytes, encoding));
+  return readText(decode(bytes));
 }

@@ -16,6 +16,12 @@ export function holdsId({ cells }: Row): boolean {
   return cells.some(isIdNumber);
 }
 
+/** A worker's whole line in one cell, as when a CSV file was opened with the wrong separator. */
+export function isUnsplit({ cells }: Row): boolean {
+  const [only = '', ...others] = cells.filter(Boolean);
+  return others.length === 0 && /\p{L}/u.test(only) && /(?<!\d)[12]\d{9}(?!\d)/.test(only);
+}
+
 function isHeader({ cells }: Row): boolean {
   const meanings = new Set(cells.map(meaningOf));
   meanings.delete(undefined);
@@ -38,14 +44,25 @@ function withUnknownHeadings(table: Table): Table {
   return { ...table, headings, rows: table.rows.slice(first) };
 }
 
+/** Headings merged over two lines leave the lower one blank where the upper one still holds. */
+function headingsOf({ cells }: Row, above: Table | undefined): string[] {
+  if (!above || above.rows.length > 0) return cells;
+  return Array.from(
+    { length: Math.max(cells.length, above.headings.length) },
+    (_, index) => cells[index] || (above.headings[index] ?? ''),
+  );
+}
+
 /** Each row of headings starts a table, so a sheet may repeat them or hold several lists. */
 export function tablesOf({ name, rows }: Sheet): Table[] {
   const top: Table = { sheet: name, headings: [], rows: [] };
   const headed: Table[] = [];
   for (const row of rows) {
     const isWorker = holdsId(row);
-    if (!isWorker && isHeader(row)) headed.push({ sheet: name, headings: row.cells, rows: [] });
-    else if (isWorker || !isRemark(row)) (headed.at(-1) ?? top).rows.push(row);
+    const last = headed.at(-1);
+    if (!isWorker && isHeader(row))
+      headed.push({ sheet: name, headings: headingsOf(row, last), rows: [] });
+    else if (isWorker || !isRemark(row)) (last ?? top).rows.push(row);
   }
   if (headed.length === 0) return top.rows.length > 0 ? [withUnknownHeadings(top)] : [];
   // Sorting a list in Excel can push its headings down. A title's CR number is no worker, though.

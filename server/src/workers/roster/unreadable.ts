@@ -1,4 +1,4 @@
-import type { MessageCode, MessageValues } from '@housing/domain';
+import { MAX_ROSTER_ROWS, type MessageCode, type MessageValues } from '@housing/domain';
 
 /** Nothing can be taken from the file, for the reason that the code names. */
 export class Unreadable extends Error {
@@ -8,4 +8,8 @@ export class Unreadable extends Error {
   ) {
     super(code);
   }
+}
+
+export function tooManyRows(): Unreadable {
+  return new Unreadable('rosterTooManyRows', { limit: MAX_ROSTER_ROWS.toLocaleString('en') });
 }
