@@ -15,6 +15,7 @@ import {
   faultPlaceSchema,
   faultRoomSchema,
   jobFilterSchema,
+  jobGroupSchema,
   jobSchema,
   jobsOutcomeSchema,
   MAX_REQUEST_PHOTOS,
@@ -22,6 +23,7 @@ import {
   requestDetailSchema,
   requestFilterSchema,
   requestRowSchema,
+  waitingGroupSchema,
 } from './schemas';
 
 const REPORTERS = ['company', 'worker', 'staff'] as const;
@@ -42,7 +44,7 @@ export const requestCalls = {
     summary: 'The requests that the caller may see, newest first',
     roles: READERS,
     input: requestFilterSchema.extend(pageFields),
-    reply: pageOf(requestRowSchema),
+    reply: pageOf(requestRowSchema).extend({ counts: z.record(waitingGroupSchema, z.int()) }),
   }),
   show: call({
     method: 'GET',
@@ -94,6 +96,7 @@ export const requestCalls = {
     path: '/maintenance-figures',
     summary: 'Per property with open or recent requests: open, overdue, fixed in time, repeats',
     roles: ['company', 'staff', 'owner'],
+    input: z.object(pageFields),
     reply: pageOf(faultFiguresSchema),
   }),
 };
@@ -109,13 +112,16 @@ export const jobCalls = {
     roles: ['staff'],
     input: jobFilterSchema.extend(pageFields),
     reply: pageOf(jobSchema).extend({
-      counts: z.object({
-        all: z.number(),
-        mine: z.number(),
-        unassigned: z.number(),
-        overdue: z.number(),
-      }),
+      counts: z.record(z.enum(['all', ...jobGroupSchema.options]), z.int()),
     }),
+  }),
+  listIds: call({
+    method: 'GET',
+    path: '/maintenance-jobs/ids',
+    summary: 'The ids of the jobs that match, for "select all"',
+    roles: ['staff'],
+    input: jobFilterSchema,
+    reply: z.object({ ids: z.array(idSchema) }),
   }),
   assign: call({
     method: 'POST',

@@ -41,18 +41,25 @@ export const newRequestSchema = z.object({
 });
 export type NewRequest = z.infer<typeof newRequestSchema>;
 
+/** The parts of a list that still wait for staff, which it counts. */
+export const waitingGroupSchema = z.enum(['unresolved', 'overdue', ...jobStatusSchema.options]);
+export type WaitingGroup = z.infer<typeof waitingGroupSchema>;
+
+export const jobGroupSchema = z.enum(['overdue', 'mine', 'unassigned', 'started']);
+export type JobGroup = z.infer<typeof jobGroupSchema>;
+
 export const requestFilterSchema = z.object({
   propertyId: idSchema.optional(),
   roomId: idSchema.optional(),
   jobId: idSchema.optional(),
   category: faultCategorySchema.optional(),
-  status: z.enum(['unresolved', 'overdue', ...requestStatusSchema.options]).optional(),
+  status: z.enum([...waitingGroupSchema.options, 'resolved', 'closed']).optional(),
 });
 export type RequestFilter = z.infer<typeof requestFilterSchema>;
 
 export const jobFilterSchema = requestFilterSchema
   .pick({ propertyId: true, category: true })
-  .extend({ only: z.enum(['mine', 'unassigned', 'overdue']).optional() });
+  .extend({ only: jobGroupSchema.optional() });
 export type JobFilter = z.infer<typeof jobFilterSchema>;
 
 /** Owners get null in the place of every person and text. */
@@ -121,18 +128,19 @@ export const faultRoomSchema = z.object({
 });
 export type FaultRoom = z.infer<typeof faultRoomSchema>;
 
+const repeatFaultSchema = z.object({
+  roomId: idSchema,
+  roomLabel: z.string(),
+  category: faultCategorySchema,
+  times: z.number(),
+});
+export type RepeatFault = z.infer<typeof repeatFaultSchema>;
+
 export const faultFiguresSchema = faultPlaceSchema.extend({
   open: z.number(),
   overdue: z.number(),
   /** Of the recent requests that are resolved or past due; null when there are none. */
   fixedInTimePercent: z.number().nullable(),
-  repeatFaults: z.array(
-    z.object({
-      roomId: idSchema,
-      roomLabel: z.string(),
-      category: faultCategorySchema,
-      times: z.number(),
-    }),
-  ),
+  repeatFaults: z.array(repeatFaultSchema),
 });
 export type FaultFigures = z.infer<typeof faultFiguresSchema>;

@@ -5,6 +5,7 @@ import {
   dayField,
   idSchema,
   instantField,
+  lineField,
   pageFields,
   pageOf,
   selectionSchema,
@@ -76,7 +77,8 @@ export const occupancyCalls = {
     path: '/occupancy/sites',
     summary: 'Each company in each property, those with people expected first',
     roles: ['staff'],
-    reply: z.object({ sites: z.array(siteSchema) }),
+    input: occupancyScopeSchema.extend({ ...pageFields, search: lineField(0, 100).optional() }),
+    reply: pageOf(siteSchema),
   }),
   listCrews: call({
     method: 'GET',

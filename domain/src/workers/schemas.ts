@@ -48,6 +48,8 @@ export const workerFilterSchema = workerScopeSchema.extend({
   search: lineField(0, 100).optional(),
   propertyId: idSchema.optional(),
   crew: lineField(1, 60).optional(),
+  /** Any of these, as when a bus brings several. */
+  crews: z.union([lineField(1, 60), z.array(lineField(1, 60)).max(100)]).optional(),
   /** Without one, everyone but those who have left. */
   status: workerStatusSchema.optional(),
 });

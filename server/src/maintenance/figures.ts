@@ -5,50 +5,65 @@ import {
   type FaultFigures,
   type Id,
   type Page,
+  type PageInput,
+  type RepeatFault,
 } from '@housing/domain';
-import { sql } from 'kysely';
-import { countWhere } from '../platform/database/expressions';
+import { sql, type RawBuilder } from 'kysely';
+import { anyId, countWhere } from '../platform/database/expressions';
+import { pageAmong } from '../platform/database/paging';
 import { visibleTo, type Reader } from './scope';
 
-/** Requests that were resolved together, or are waiting together, are one occurrence of a fault. */
-const occurrences = sql<number>`count(distinct coalesce(resolved_at, 'infinity'))::int`;
+function isRecent({ now }: Reader): RawBuilder<boolean> {
+  return sql`request.created_at > ${addHours(now, -24 * FAULT_FIGURES_DAYS)}`;
+}
 
-export async function listFigures({ db, caller, now }: Reader): Promise<Page<FaultFigures>> {
-  const isRecent = sql<boolean>`request.created_at > ${addHours(now, -24 * FAULT_FIGURES_DAYS)}`;
+/** Requests that were resolved together, or are waiting together, are one occurrence of a fault. */
+async function readRepeats(
+  reader: Reader,
+  propertyIds: Id[],
+): Promise<(RepeatFault & { propertyId: Id })[]> {
+  const { rows } = await sql<RepeatFault & { propertyId: Id }>`
+    select property_id, room_id, category, count(*)::int as times,
+      (select label from rooms where id = room_id) as room_label
+    from (
+      select distinct property_id, room_id, category, resolved_at from maintenance_requests request
+      where ${visibleTo(reader.caller)} and ${isRecent(reader)} and category <> 'other'
+        and room_id is not null and (property_id = ${anyId(propertyIds)}) is true
+    ) occurrences
+    group by property_id, room_id, category having count(*) > 1
+    order by times desc, room_id, category`.execute(reader.db);
+  return rows;
+}
+
+export async function listFigures(reader: Reader, input: PageInput): Promise<Page<FaultFigures>> {
+  const { db, caller, now } = reader;
   const isOpen = sql<boolean>`resolved_at is null`;
-  const requests = db.selectFrom('maintenanceRequests as request').where(visibleTo(caller));
-  const properties = await requests
-    .innerJoin('properties', 'properties.id', 'request.propertyId')
-    .select(['properties.id', 'properties.name'])
+  const properties = await db
+    .selectFrom('maintenanceRequests as request')
     .select([
+      'propertyId as id',
+      sql<string>`(select name from properties where id = property_id)`.as('name'),
       countWhere(isOpen).as('open'),
       countWhere(sql`${isOpen} and due_at <= ${now}`).as('overdue'),
-      countWhere(sql`${isRecent} and resolved_at < due_at`).as('inTime'),
-      countWhere(sql`${isRecent} and coalesce(resolved_at, ${now}) >= due_at`).as('late'),
+      countWhere(sql`${isRecent(reader)} and resolved_at < due_at`).as('inTime'),
+      countWhere(sql`${isRecent(reader)} and coalesce(resolved_at, ${now}) >= due_at`).as('late'),
     ])
-    .where((eb) => eb.or([isOpen, isRecent]))
-    .groupBy('properties.id')
+    .where(visibleTo(caller))
+    .where((eb) => eb.or([isOpen, isRecent(reader)]))
+    .groupBy('propertyId')
     .orderBy('overdue', 'desc')
-    .orderBy('properties.name')
-    .execute();
-  const repeats = await requests
-    .innerJoin('rooms', 'rooms.id', 'request.roomId')
-    .select(['rooms.propertyId', 'rooms.id as roomId', 'rooms.label as roomLabel', 'category'])
-    .select(occurrences.as('times'))
-    .where(isRecent)
-    .where('category', '<>', 'other')
-    .groupBy(['rooms.id', 'category'])
-    .having(occurrences, '>', 1)
-    .orderBy('times', 'desc')
-    .orderBy('rooms.position')
+    .orderBy('name')
     .execute();
 
-  const repeatsIn = new Map<Id, FaultFigures['repeatFaults']>(properties.map(({ id }) => [id, []]));
-  for (const { propertyId, ...repeat } of repeats) repeatsIn.get(propertyId)?.push(repeat);
-  const items = properties.map(({ inTime, late, ...property }) => ({
+  const { items, next } = pageAmong(properties, input);
+  const repeats = await readRepeats(
+    reader,
+    items.map(({ id }) => id),
+  );
+  const figures = items.map(({ inTime, late, ...property }) => ({
     ...property,
     fixedInTimePercent: inTime + late === 0 ? null : percentOf(inTime, inTime + late),
-    repeatFaults: repeatsIn.get(property.id) ?? [],
+    repeatFaults: repeats.filter(({ propertyId }) => propertyId === property.id),
   }));
-  return { items, next: null };
+  return { items: figures, next };
 }

@@ -1,17 +1,22 @@
 import {
   idSchema,
   instantField,
+  MAX_SELECTION,
   type CallReply,
   type CheckedInput,
   type Id,
   type jobCalls,
+  type JobFilter,
+  type JobGroup,
 } from '@housing/domain';
-import { sql } from 'kysely';
+import { sql, type RawBuilder, type SelectQueryBuilder } from 'kysely';
 import { z } from 'zod';
-import type { Context } from '../platform/context';
-import { countWhere } from '../platform/database/expressions';
 import { readCursor, toPage } from '../platform/database/paging';
-import { nameOf } from './scope';
+import type { Tables } from '../platform/database/tables';
+import { countEach } from './countEach';
+import { nameOf, type Staff } from './scope';
+
+type JobQuery = SelectQueryBuilder<Tables & { job: Tables['maintenanceJobs'] }, 'job', object>;
 
 const cursorSchema = z.tuple([instantField, idSchema]);
 
@@ -24,37 +29,48 @@ const jobFacts = [
   sql<string>`(select description from ${ownRequests} order by id limit 1)`.as('description'),
 ] as const;
 
-export async function listJobs(
-  { db, caller, now }: Context<'staff'>,
-  input: CheckedInput<typeof jobCalls.list>,
-): Promise<CallReply<typeof jobCalls.list>> {
-  const { propertyId, category, only, limit } = input;
-  const groups = {
-    mine: sql<boolean>`job.staff_id = ${caller.userId}`,
-    unassigned: sql<boolean>`job.staff_id is null`,
-    overdue: sql<boolean>`job.due_at <= ${now}`,
+function groupsOf({ caller, now }: Staff): Record<JobGroup, RawBuilder<boolean>> {
+  return {
+    overdue: sql`job.due_at <= ${now}`,
+    mine: sql`job.staff_id = ${caller.userId}`,
+    unassigned: sql`job.staff_id is null`,
+    started: sql`job.status = 'in_progress'`,
   };
-  const jobs = db
+}
+
+function matchingJobs(staff: Staff, { propertyId, category, only }: JobFilter): JobQuery {
+  const jobs = staff.db
     .selectFrom('maintenanceJobs as job')
     .where((eb) => eb.and({ propertyId, category }));
-  const counts = await jobs
-    .select([
-      countWhere().as('all'),
-      countWhere(groups.mine).as('mine'),
-      countWhere(groups.unassigned).as('unassigned'),
-      countWhere(groups.overdue).as('overdue'),
-    ])
-    .executeTakeFirstOrThrow();
+  return only ? jobs.where(groupsOf(staff)[only]) : jobs;
+}
+
+export async function listJobs(
+  staff: Staff,
+  input: CheckedInput<typeof jobCalls.list>,
+): Promise<CallReply<typeof jobCalls.list>> {
+  const groups = groupsOf(staff);
+  const ungrouped = matchingJobs(staff, { ...input, only: undefined });
+  const counts = await countEach(ungrouped, { all: sql`true`, ...groups });
 
   const after = readCursor(input, cursorSchema);
-  let page = only ? jobs.where(groups[only]) : jobs;
+  let page = matchingJobs(staff, input);
   if (after) page = page.where(sql<boolean>`(job.due_at, job.id) > (${after[0]}, ${after[1]})`);
   const rows = await page
     .select(['id', 'category', 'status', 'dueAt', ...jobFacts])
-    .select([groups.overdue.as('overdue'), nameOf(caller, 'job.staffId').as('staffName')])
+    .select([groups.overdue.as('overdue'), nameOf(staff.caller, 'job.staffId').as('staffName')])
     .orderBy('dueAt')
     .orderBy('id')
-    .limit(limit + 1)
+    .limit(input.limit + 1)
     .execute();
   return { ...toPage(rows, input, ({ dueAt, id }) => [dueAt, id]), counts };
+}
+
+export async function listJobIds(staff: Staff, filter: JobFilter): Promise<{ ids: Id[] }> {
+  const jobs = await matchingJobs(staff, filter)
+    .select('id')
+    .orderBy('dueAt')
+    .limit(MAX_SELECTION)
+    .execute();
+  return { ids: jobs.map(({ id }) => id) };
 }

@@ -1,17 +1,18 @@
 import {
   idSchema,
+  type CallReply,
   type CheckedInput,
   type Id,
-  type Page,
   type requestCalls,
   type RequestDetail,
-  type RequestFilter,
   type RequestRow,
+  type WaitingGroup,
 } from '@housing/domain';
-import { sql, type RawBuilder, type SelectQueryBuilder, type SqlBool } from 'kysely';
+import { sql, type RawBuilder, type SelectQueryBuilder } from 'kysely';
 import { readCursor, toPage } from '../platform/database/paging';
 import type { Tables } from '../platform/database/tables';
 import { notFound } from '../platform/refusal';
+import { countEach } from './countEach';
 import { nameOf, personal, visibleTo, type Reader } from './scope';
 
 type RequestQuery = SelectQueryBuilder<
@@ -20,10 +21,17 @@ type RequestQuery = SelectQueryBuilder<
   RequestRow
 >;
 
-function hasStatus({ now }: Reader, status: RequestFilter['status']): RawBuilder<SqlBool> {
-  if (status === 'unresolved') return sql`request.resolved_at is null`;
-  if (status === 'overdue') return sql`(request.resolved_at is null and request.due_at <= ${now})`;
-  return status ? sql`request.status = ${status}` : sql`true`;
+function waitingGroups({ now }: Reader): Record<WaitingGroup, RawBuilder<boolean>> {
+  // Each says that it is unresolved, so that the small index of those can answer.
+  const waiting = (condition: RawBuilder<unknown>): RawBuilder<boolean> =>
+    sql`(request.resolved_at is null and ${condition})`;
+  return {
+    unresolved: waiting(sql`true`),
+    overdue: waiting(sql`request.due_at <= ${now}`),
+    open: waiting(sql`request.status = 'open'`),
+    assigned: waiting(sql`request.status = 'assigned'`),
+    in_progress: waiting(sql`request.status = 'in_progress'`),
+  };
 }
 
 function selectRequests(context: Reader): RequestQuery {
@@ -35,7 +43,7 @@ function selectRequests(context: Reader): RequestQuery {
       sql<string>`(select name from properties where id = request.property_id)`.as('propertyName'),
       sql<string | null>`(select label from rooms where id = request.room_id)`.as('roomLabel'),
       personal(context.caller, 'request.description').as('description'),
-      hasStatus(context, 'overdue').$castTo<boolean>().as('overdue'),
+      waitingGroups(context).overdue.as('overdue'),
     ])
     .where(visibleTo(context.caller));
 }
@@ -43,18 +51,27 @@ function selectRequests(context: Reader): RequestQuery {
 export async function listRequests(
   context: Reader,
   input: CheckedInput<typeof requestCalls.list>,
-): Promise<Page<RequestRow>> {
+): Promise<CallReply<typeof requestCalls.list>> {
   const { propertyId, roomId, jobId, category, status, limit } = input;
+  const narrowing = { propertyId, roomId, jobId, category };
+  const groups = waitingGroups(context);
+  const waiting = context.db
+    .selectFrom('maintenanceRequests as request')
+    .where(visibleTo(context.caller))
+    .where(groups.unresolved)
+    .where((eb) => eb.and(narrowing));
+  const counts = await countEach(waiting, groups);
+
   const before = readCursor(input, idSchema);
-  let query = selectRequests(context)
-    .where(hasStatus(context, status))
-    .where((eb) => eb.and({ propertyId, roomId, jobId, category }));
+  let query = selectRequests(context).where((eb) => eb.and(narrowing));
+  if (status === 'resolved' || status === 'closed') query = query.where('status', '=', status);
+  else if (status) query = query.where(groups[status]);
   if (before) query = query.where('id', '<', before);
   const rows = await query
     .orderBy('id', 'desc')
     .limit(limit + 1)
     .execute();
-  return toPage(rows, input, ({ id }) => id);
+  return { ...toPage(rows, input, ({ id }) => id), counts };
 }
 
 export async function showRequest(context: Reader, { id }: { id: Id }): Promise<RequestDetail> {

@@ -1,7 +1,7 @@
 import { jobCalls, requestCalls } from '@housing/domain';
 import { route } from '../platform/http/route';
 import { listFigures } from './figures';
-import { listJobs } from './listJobs';
+import { listJobIds, listJobs } from './listJobs';
 import { listPlaces, listRooms } from './places';
 import { createRequest, reopenRequest } from './raiseRequests';
 import { listRequests, showRequest } from './readRequests';
@@ -20,6 +20,7 @@ export const maintenanceRoutes = [
   route(requestCalls.figures, listFigures),
 
   route(jobCalls.list, listJobs),
+  route(jobCalls.listIds, listJobIds),
   route(jobCalls.assign, assignJobs),
   route(jobCalls.start, startJobs),
   route(jobCalls.resolve, resolveJobs),

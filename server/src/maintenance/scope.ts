@@ -2,6 +2,7 @@ import type { Id } from '@housing/domain';
 import { sql, type RawBuilder, type SqlBool } from 'kysely';
 import type { Caller, Context } from '../platform/context';
 
+export type Staff = Context<'staff'>;
 export type Reporter = Context<'company' | 'worker' | 'staff'>;
 export type Reader = Context<'company' | 'worker' | 'staff' | 'owner'>;
 

@@ -1,13 +1,11 @@
 import type { CheckedInput, Id, jobCalls, JobsOutcome } from '@housing/domain';
 import { sql } from 'kysely';
 import { notify } from '../notices/notify';
-import type { Context } from '../platform/context';
 import { anyId } from '../platform/database/expressions';
 import { once } from '../platform/idempotency';
 import { refuse } from '../platform/refusal';
+import type { Staff } from './scope';
 import { addToTimelines } from './timeline';
-
-type Staff = Context<'staff'>;
 
 /** Locks the jobs and acts on those that a colleague has not resolved meanwhile. */
 function actOnJobs(

@@ -1,23 +1,17 @@
 import {
-  addDays,
   type Day,
   daysBetween,
   MAX_CHART_DAYS,
   type OccupancyDay,
   type OccupancyScope,
-  startOfDay,
 } from '@housing/domain';
-import { type RawBuilder, sql } from 'kysely';
+import { sql } from 'kysely';
 import { refuse } from '../../platform/refusal';
 import { checkRange, isInScope, type Viewer, wasBooked } from './scope';
 
-function riyadhDay(column: string): RawBuilder<Day> {
-  return sql`(${sql.ref(column)} at time zone interval '+03:00')::date`;
-}
-
 /**
- * Counts back from who is in now, so it reads no event older than the range. It is one statement,
- * so that a check-in which lands meanwhile is in both the head count and the events, or in neither.
+ * Counts back from today's people and beds, so it reads nothing older than the range. It is one
+ * statement, so that a check-in which lands meanwhile is in both tallies or in neither.
  */
 export async function dailyOccupancy(
   viewer: Viewer,
@@ -32,20 +26,21 @@ export async function dailyOccupancy(
   const inScope = isInScope(viewer, input);
   const { rows } = await sql<OccupancyDay>`
     with booked as materialized (
-      select id, start_date, last_day from contracts
+      select id, start_date, last_day, bed_count from contracts
       where ${inScope} and ${wasBooked} and last_day >= ${from}
     ), spans as materialized (
-      select span.* from booked, lateral (
-        select greatest(start_date, ${riyadhDay('taken_at')}) as first,
-          least(last_day, leaves_on, ${riyadhDay('released_at')} - 1) as last, count(*) as beds
-        from contract_beds where contract_id = booked.id group by 1, 2
-      ) span
+      select start_date as first, last_day as last, bed_count as beds from booked
+      union all
+      select start_date, leaves_on, given_back.beds from booked, lateral (
+        select leaves_on, count(*) as beds from contract_beds
+        where contract_id = booked.id and leaves_on >= ${from} and released_at is not null group by 1
+      ) given_back
     ), changes as materialized (
-      select ${riyadhDay('at')} as changed_on, sum(case type when 'in' then 1 else -1 end) as net
-      from check_events where ${inScope} and at >= ${startOfDay(addDays(from, 1))} group by 1
+      select day as changed_on, sum(ins - outs) as net from daily_checks
+      where ${inScope} and day > ${from} group by 1
     ), present as materialized (
-      select count(*) as people from assignments
-      where ended_at is null and presence = 'in' and contract_id = any(array(select id from booked))
+      select coalesce(sum(people), 0) as people from head_counts
+      where presence = 'in' and contract_id = any(array(select id from booked))
     )
     select day,
       (people - (select coalesce(sum(net), 0) from changes where changed_on > day))::int as occupied_beds,

@@ -29,8 +29,9 @@ const eventTasks = backgroundTasks<EventTasks>({
   maxSeconds: 60,
 });
 
+const isByContractEnd = sql<boolean>`cause in ('contractEnded', 'bedGivenBack')`;
 const source = sql<CheckEvent['source']>`case when cause is null then 'desk'
-  when cause in ('contractEnded', 'bedGivenBack') then 'contractEnd' else 'bedChange' end`;
+  when ${isByContractEnd} then 'contractEnd' else 'bedChange' end`;
 
 function latestEvents(
   viewer: Viewer,
@@ -43,7 +44,7 @@ function latestEvents(
   if (filter.from) events = events.where('at', '>=', startOfDay(filter.from));
   if (filter.to) events = events.where('at', '<', midnightAfter(filter.to));
   if (filter.type) events = events.where('type', '=', filter.type);
-  if (filter.byContractEnd) events = events.where(source, '=', 'contractEnd');
+  if (filter.byContractEnd) events = events.where(isByContractEnd);
   if (before) events = events.where(sql<boolean>`(at, id) < (${before[0]}, ${before[1]})`);
   const worker = sql`from workers where id = worker_id`;
   return events

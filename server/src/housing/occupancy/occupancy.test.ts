@@ -166,12 +166,15 @@ it('puts those with people expected first at the desk, and counts their crews', 
   await house(2, {}, await newCompany(server, 'Waiting'));
   await record('in', workerIds.slice(1));
   await record('out', workerIds.slice(4));
-  const { sites } = await staff.call(occupancyCalls.listSites);
-  expect(sites.map(({ companyName }) => companyName)).toEqual([
+  const first = await staff.call(occupancyCalls.listSites, { limit: 2 });
+  const rest = await staff.call(occupancyCalls.listSites, { cursor: first.next! });
+  expect([...first.items, ...rest.items].map(({ companyName }) => companyName)).toEqual([
     'Waiting',
     'Test Contracting',
     'Later',
   ]);
+  const found = await staff.call(occupancyCalls.listSites, { search: 'contracting TEST' });
+  expect(found).toMatchObject({ items: [{ in: 3, onLeave: 1, notArrived: 1 }], next: null });
   const { crews } = await staff.call(occupancyCalls.listCrews, {
     propertyId,
     companyId: company.caller.companyId,

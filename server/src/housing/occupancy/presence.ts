@@ -1,17 +1,20 @@
 import {
   addDays,
   type CallReply,
+  type CheckedInput,
   type Id,
   labelOrder,
   type occupancyCalls,
   type OccupancyScope,
+  type Page,
   type Presence,
-  startOfDay,
+  searchForm,
+  type Site,
 } from '@housing/domain';
-import { sql } from 'kysely';
+import { type AliasedRawBuilder, sql } from 'kysely';
 import type { Context } from '../../platform/context';
-import { countWhere } from '../../platform/database/expressions';
-import { isOpenAssignmentOf } from '../../workers/workerQueries';
+import { pageAmong } from '../../platform/database/paging';
+import { isOpenAssignmentOf, PRESENCE_OF_STATUS } from '../../workers/workerQueries';
 import { companyName, isInScope, propertyName, type Viewer, wasBooked } from './scope';
 
 type Reply<Name extends keyof typeof occupancyCalls> = CallReply<(typeof occupancyCalls)[Name]>;
@@ -19,33 +22,26 @@ type Reply<Name extends keyof typeof occupancyCalls> = CallReply<(typeof occupan
 /** Reaches further back than a new event can be dated. */
 const REVISION_DAYS = 3;
 
-const presenceCounts = [
-  countWhere(sql`presence = 'in'`).as('in'),
-  countWhere(sql`presence = 'away'`).as('onLeave'),
-  countWhere(sql`presence = 'expected'`).as('notArrived'),
-] as const;
-
-function countPresence(viewer: Viewer, scope: OccupancyScope): Promise<Presence> {
-  const contractIds = sql<Id>`any(array(
-    select id from contracts where is_active and ${isInScope(viewer, scope)}
-  ))`;
-  return viewer.db
-    .selectFrom('assignments')
-    .select(presenceCounts)
-    .where('endedAt', 'is', null)
-    .where('contractId', '=', contractIds)
-    .executeTakeFirstOrThrow();
+/** Over rows that each stand for so many people. */
+function sumByPresence(people = sql`people`): AliasedRawBuilder<number, keyof Presence>[] {
+  return (['in', 'onLeave', 'notArrived'] as const).map((status) => {
+    const hasStatus = sql`presence = ${PRESENCE_OF_STATUS[status]}`;
+    return sql<number>`coalesce(sum(${people}) filter (where ${hasStatus}), 0)::int`.as(status);
+  });
 }
 
-export async function showOccupancy(viewer: Viewer, scope: OccupancyScope): Promise<Reply<'now'>> {
-  // A count, since the highest id would miss an earlier transaction that commits later.
-  const { recent } = await viewer.db
-    .selectFrom('checkEvents')
-    .select(countWhere().as('recent'))
-    .where(isInScope(viewer, scope))
-    .where('at', '>=', startOfDay(addDays(viewer.today, -REVISION_DAYS)))
+export function showOccupancy(viewer: Viewer, scope: OccupancyScope): Promise<Reply<'now'>> {
+  const inScope = isInScope(viewer, scope);
+  const recentEvents = sql`select coalesce(sum(ins + outs), 0) from daily_checks
+    where ${inScope} and day >= ${addDays(viewer.today, -REVISION_DAYS)}`;
+  return viewer.db
+    .selectFrom('contracts')
+    .innerJoin('headCounts', 'contractId', 'contracts.id')
+    .select(sumByPresence())
+    .select(sql<string>`concat(${viewer.today}::text, '.', (${recentEvents}))`.as('revision'))
+    .where('isActive', '=', true)
+    .where(inScope)
     .executeTakeFirstOrThrow();
-  return { ...(await countPresence(viewer, scope)), revision: `${viewer.today}.${recent}` };
 }
 
 export async function listBookedProperties(viewer: Viewer): Promise<Reply<'listProperties'>> {
@@ -62,35 +58,31 @@ export async function listBookedProperties(viewer: Viewer): Promise<Reply<'listP
   return { properties };
 }
 
-export async function listSites({ db, today }: Context<'staff'>): Promise<Reply<'listSites'>> {
-  const sites = await db
+export async function listSites(
+  staff: Context<'staff'>,
+  input: CheckedInput<typeof occupancyCalls.listSites>,
+): Promise<Page<Site>> {
+  const sites = await staff.db
     .selectFrom('contracts')
-    .leftJoinLateral(
-      (eb) =>
-        eb
-          .selectFrom('assignments')
-          .select('presence')
-          .whereRef('contractId', '=', 'contracts.id')
-          .where('endedAt', 'is', null)
-          .as('open'),
-      (join) => join.onTrue(),
-    )
-    .select((eb) => [
-      'propertyId',
-      'companyId',
-      propertyName.as('propertyName'),
-      companyName.as('companyName'),
-      eb.fn.min('startDate').as('startDate'),
-      ...presenceCounts,
-    ])
+    .leftJoin('headCounts', 'contractId', 'contracts.id')
+    .select(['propertyId', 'companyId'])
+    .select([propertyName.as('propertyName'), companyName.as('companyName')])
+    .select((eb) => eb.fn.min('startDate').as('startDate'))
+    .select(sumByPresence())
     .where('isActive', '=', true)
+    .where(isInScope(staff, input))
     .groupBy(['propertyId', 'companyId'])
-    .orderBy(sql`min(start_date) > ${today}`)
+    .orderBy(sql`min(start_date) > ${staff.today}`)
     .orderBy('notArrived', 'desc')
     .orderBy('propertyName')
     .orderBy('companyName')
     .execute();
-  return { sites };
+  const words = searchForm(input.search ?? '').split(' ');
+  const matches = sites.filter((site) => {
+    const names = searchForm(`${site.propertyName} ${site.companyName}`);
+    return words.every((word) => names.includes(word));
+  });
+  return pageAmong(matches, input);
 }
 
 export async function listCrews(
@@ -100,7 +92,7 @@ export async function listCrews(
   const crews = await db
     .selectFrom('assignments')
     .select(sql<string | null>`(select crew from workers where id = worker_id)`.as('name'))
-    .select(presenceCounts)
+    .select(sumByPresence(sql`1`))
     .where(isOpenAssignmentOf(companyId))
     .where('propertyId', '=', propertyId)
     .groupBy('name')

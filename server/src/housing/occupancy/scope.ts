@@ -5,7 +5,7 @@ import { refuse } from '../../platform/refusal';
 
 export type Viewer = Context<'company' | 'staff'>;
 
-/** For a row of `contracts` or `check_events`. */
+/** For a row of `contracts`, `check_events` or `daily_checks`. */
 export function isInScope({ caller }: Viewer, { propertyId }: OccupancyScope): RawBuilder<boolean> {
   const isOwn = caller.role === 'company' ? sql`company_id = ${caller.companyId}` : sql`true`;
   return propertyId ? sql`${isOwn} and property_id = ${propertyId}` : sql`${isOwn}`;

@@ -1,5 +1,5 @@
 import type { Page, PageInput } from '@housing/domain';
-import type { z } from 'zod';
+import { z } from 'zod';
 import { refuse } from '../refusal';
 
 /** The sort key of the last row already shown, or undefined on the first page. */
@@ -21,4 +21,10 @@ export function toPage<Row>(
   const last = rows.length > limit ? rows[limit - 1] : undefined;
   const next = last && Buffer.from(JSON.stringify(keyOf(last))).toString('base64url');
   return { items: rows.slice(0, limit), next: next ?? null };
+}
+
+/** Pages rows that must all be read to be ranked. */
+export function pageAmong<Row>(rows: Row[], input: PageInput): Page<Row> {
+  const start = readCursor(input, z.int().min(0)) ?? 0;
+  return toPage(rows.slice(start), input, () => start + input.limit);
 }

@@ -12,4 +12,5 @@ export interface OccupancyTables {
     cause: string | null;
     recordedBy: Id | null;
   };
+  headCounts: { contractId: Id; presence: string; people: number };
 }
