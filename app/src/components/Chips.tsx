@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import type { PropsWithChildren, ReactElement } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { format } from '@/i18n';
 import { colors, radius, space } from '@/theme';
@@ -65,8 +65,7 @@ export function Chips<Value>({ options, value, onChange, label }: ChipsProps<Val
   );
 }
 
-/** The same on one line that scrolls, for a screen's toolbar. */
-export function FilterChips<Value>(props: ChipsProps<Value>): ReactElement {
+function Strip({ children }: PropsWithChildren): ReactElement {
   return (
     <ScrollView
       horizontal
@@ -75,8 +74,44 @@ export function FilterChips<Value>(props: ChipsProps<Value>): ReactElement {
       style={styles.strip}
       contentContainerStyle={styles.stripContent}
     >
-      <Chips {...props} />
+      {children}
     </ScrollView>
+  );
+}
+
+/** The same on one line that scrolls, for a screen's toolbar. */
+export function FilterChips<Value>(props: ChipsProps<Value>): ReactElement {
+  return (
+    <Strip>
+      <Chips {...props} />
+    </Strip>
+  );
+}
+
+interface ToggleChipsProps<Value> extends Pick<ChipsProps<Value>, 'options' | 'label'> {
+  values: Value[];
+  onChange: (values: Value[]) => void;
+}
+
+/** Any number of choices, on one line that scrolls. */
+export function ToggleChips<Value>(props: ToggleChipsProps<Value>): ReactElement {
+  const { options, values, onChange, label } = props;
+  const toggle = (own: Value): void =>
+    onChange(values.includes(own) ? values.filter((other) => other !== own) : [...values, own]);
+  return (
+    <Strip>
+      <View role="group" aria-label={label} style={styles.group}>
+        {options.map(({ value: own, ...option }) => (
+          <Chip
+            key={String(own)}
+            {...option}
+            role="checkbox"
+            chosen={values.includes(own)}
+            onPress={() => toggle(own)}
+          />
+        ))}
+      </View>
+    </Strip>
   );
 }
 

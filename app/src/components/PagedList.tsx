@@ -37,11 +37,22 @@ interface ListProps<Item> {
   onEndReached?: () => void;
   /** When it changes, as a search does, the list returns to its top. */
   source?: string;
+  /** Polls add and remove rows, so those in sight are held in place while it is scrolled down. */
+  live?: boolean;
+  onScrolledAway?: (isAway: boolean) => void;
 }
+
+const NEAR_TOP = 80;
 
 /** Any number of rows, of which only those near the screen are mounted. */
 export function List<Item>(props: ListProps<Item>): ReactElement {
   const { items, renderItem, keyOf, columns = 1, header, footer, onRefresh, onEndReached } = props;
+  const [isAway, setIsAway] = useState(false);
+  const noteScroll = (isNowAway: boolean): void => {
+    if (!props.live || isNowAway === isAway) return;
+    setIsAway(isNowAway);
+    props.onScrolledAway?.(isNowAway);
+  };
   // FlashList's own columns do not mirror on the web.
   const rows = useMemo(() => inRowsOf(columns, items), [columns, items]);
   const list = useRef<FlashListRef<Item[]>>(null);
@@ -88,7 +99,8 @@ export function List<Item>(props: ListProps<Item>): ReactElement {
       refreshControl={onRefresh && <PullToRefresh onRefresh={onRefresh} />}
       onEndReached={onEndReached}
       onEndReachedThreshold={1.5}
-      maintainVisibleContentPosition={{ disabled: true }}
+      onScroll={({ nativeEvent }) => noteScroll(nativeEvent.contentOffset.y > NEAR_TOP)}
+      maintainVisibleContentPosition={{ disabled: !isAway }}
       keyboardShouldPersistTaps="handled"
       keyboardDismissMode="on-drag"
     />
@@ -97,7 +109,7 @@ export function List<Item>(props: ListProps<Item>): ReactElement {
 
 interface PagedListProps<Item> extends Pick<
   ListProps<Item>,
-  'renderItem' | 'keyOf' | 'columns' | 'header'
+  'renderItem' | 'keyOf' | 'columns' | 'header' | 'live' | 'onScrolledAway'
 > {
   query: PagedQuery<Item>;
   empty: EmptyStateProps;

@@ -1,5 +1,6 @@
 import type { ComponentType } from 'react';
 import { PushListener } from '@/features/push/PushListener';
+import { PlaceKeeper } from '@/features/maintenance/queue/PlaceKeeper';
 import { RequestSender } from '@/features/maintenance/queue/RequestSender';
 import { unsentRequests } from '@/features/maintenance/queue/unsentRequests';
 import type { KeptState } from '@/store';
@@ -8,4 +9,4 @@ import type { KeptState } from '@/store';
 export const keptStates: KeptState[] = [unsentRequests];
 
 /** Components that draw nothing and work for as long as someone is signed in. */
-export const backgroundTasks: ComponentType[] = [PushListener, RequestSender];
+export const backgroundTasks: ComponentType[] = [PushListener, RequestSender, PlaceKeeper];

@@ -1,5 +1,6 @@
 export * from './mutations';
 export * from './queries';
+export * from './readAhead';
 export * from './sendCall';
 export { userKnown } from './session';
 export * from './signIn';

@@ -141,6 +141,8 @@ export const faultFiguresSchema = faultPlaceSchema.extend({
   overdue: z.number(),
   /** Of the recent requests that are resolved or past due; null when there are none. */
   fixedInTimePercent: z.number().nullable(),
+  /** The most repeated few, of `repeatCount`. */
   repeatFaults: z.array(repeatFaultSchema),
+  repeatCount: z.number(),
 });
 export type FaultFigures = z.infer<typeof faultFiguresSchema>;

@@ -77,7 +77,7 @@ export const occupancyCalls = {
     path: '/occupancy/sites',
     summary: 'Each company in each property, those with people expected first',
     roles: ['staff'],
-    input: occupancyScopeSchema.extend({ ...pageFields, search: lineField(0, 100).optional() }),
+    input: z.object({ ...pageFields, search: lineField(0, 100).optional() }),
     reply: pageOf(siteSchema),
   }),
   listCrews: call({

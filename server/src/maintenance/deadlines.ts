@@ -19,6 +19,7 @@ export const tellLeadsOfOverdueJobs: TimedRule = {
       .set({ leadsTold: true })
       .where('id', 'in', newlyOverdue)
       .returning([
+        'category',
         sql<Id>`(select min(id) from maintenance_requests where job_id = job.id)`.as('requestId'),
         sql<string>`(select name from properties where id = job.property_id)`.as('property'),
         sql<string | null>`(select label from rooms where id = job.room_id)`.as('room'),
@@ -26,10 +27,10 @@ export const tellLeadsOfOverdueJobs: TimedRule = {
       .execute();
     await notify(
       work,
-      jobs.map(({ requestId, property, room }) => ({
+      jobs.map(({ requestId, category, property, room }) => ({
         to: 'leads',
         kind: room ? 'roomJobOverdue' : 'sharedJobOverdue',
-        values: { property, ...(room && { room }) },
+        values: { category, property, ...(room && { room }) },
         target: { type: 'request', id: requestId },
         bySender: true,
       })),

@@ -13,25 +13,29 @@ import { anyId, countWhere } from '../platform/database/expressions';
 import { pageAmong } from '../platform/database/paging';
 import { visibleTo, type Reader } from './scope';
 
+const REPEATS_NAMED = 5;
+
+type Repeat = RepeatFault & { propertyId: Id; among: number };
+
 function isRecent({ now }: Reader): RawBuilder<boolean> {
   return sql`request.created_at > ${addHours(now, -24 * FAULT_FIGURES_DAYS)}`;
 }
 
 /** Requests that were resolved together, or are waiting together, are one occurrence of a fault. */
-async function readRepeats(
-  reader: Reader,
-  propertyIds: Id[],
-): Promise<(RepeatFault & { propertyId: Id })[]> {
-  const { rows } = await sql<RepeatFault & { propertyId: Id }>`
-    select property_id, room_id, category, count(*)::int as times,
-      (select label from rooms where id = room_id) as room_label
-    from (
+async function readRepeats(reader: Reader, propertyIds: Id[]): Promise<Repeat[]> {
+  const { rows } = await sql<Repeat>`
+    with occurrences as (
       select distinct property_id, room_id, category, resolved_at from maintenance_requests request
       where ${visibleTo(reader.caller)} and ${isRecent(reader)} and category <> 'other'
         and room_id is not null and (property_id = ${anyId(propertyIds)}) is true
-    ) occurrences
-    group by property_id, room_id, category having count(*) > 1
-    order by times desc, room_id, category`.execute(reader.db);
+    ), repeats as (
+      select property_id, room_id, category, count(*)::int as times,
+        (count(*) over (partition by property_id))::int as among,
+        row_number() over (partition by property_id order by count(*) desc, room_id, category) as rank
+      from occurrences group by 1, 2, 3 having count(*) > 1
+    )
+    select *, (select label from rooms where id = room_id) as room_label
+    from repeats where rank <= ${REPEATS_NAMED} order by rank`.execute(reader.db);
   return rows;
 }
 
@@ -60,10 +64,15 @@ export async function listFigures(reader: Reader, input: PageInput): Promise<Pag
     reader,
     items.map(({ id }) => id),
   );
-  const figures = items.map(({ inTime, late, ...property }) => ({
-    ...property,
-    fixedInTimePercent: inTime + late === 0 ? null : percentOf(inTime, inTime + late),
-    repeatFaults: repeats.filter(({ propertyId }) => propertyId === property.id),
-  }));
+  const figures = items.map(({ inTime, late, ...property }) => {
+    const repeatFaults = repeats.filter(({ propertyId }) => propertyId === property.id);
+    const fixedInTimePercent = inTime + late === 0 ? null : percentOf(inTime, inTime + late);
+    return {
+      ...property,
+      fixedInTimePercent,
+      repeatFaults,
+      repeatCount: repeatFaults[0]?.among ?? 0,
+    };
+  });
   return { items: figures, next };
 }

@@ -17,14 +17,16 @@ function isOpenProperty({ caller }: Reporter): RawBuilder<SqlBool> {
         select property_id from assignments where worker_id = ${caller.workerId} and ended_at is null)`;
 }
 
+/** A company's test stops at its first bed in the room, so it never walks a whole contract. */
 function isOpenRoom({ caller }: Reporter): RawBuilder<SqlBool> {
   if (caller.role === 'staff') return sql`true`;
   return caller.role === 'company'
-    ? sql`rooms.id in (
-        select beds.room_id from contracts
-        join contract_beds on contract_id = contracts.id and released_at is null
-        join beds on beds.id = bed_id
-        where company_id = ${caller.companyId} and is_active)`
+    ? sql`(
+        select true from beds where room_id = rooms.id and (
+          select contract_id from contract_beds
+          where property_id = beds.property_id and bed_id = beds.id and released_at is null
+        ) = any(array(select id from contracts where company_id = ${caller.companyId} and is_active))
+        limit 1)`
     : sql`rooms.id in (
         select room_id from assignments join beds on beds.id = bed_id
         where worker_id = ${caller.workerId} and ended_at is null)`;

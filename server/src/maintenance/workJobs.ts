@@ -96,16 +96,16 @@ export function resolveJobs(
         jobId: null,
       })
       .where('jobId', '=', anyId(ids))
-      .returning(['id', 'raisedBy'])
+      .returning(['id', 'raisedBy', 'category'])
       .execute();
     await db.deleteFrom('maintenanceJobs').where('id', '=', anyId(ids)).execute();
     await addToTimelines(context, requests, { kind: 'resolved', staffId: caller.userId, note });
     await notify(
       context,
-      requests.map(({ id, raisedBy }) => ({
+      requests.map(({ id, raisedBy, category }) => ({
         to: { userId: raisedBy },
         kind: 'requestResolved',
-        values: { number: `#${id}` },
+        values: { category },
         target: { type: 'request', id },
       })),
     );

@@ -70,7 +70,6 @@ export async function listSites(
     .select((eb) => eb.fn.min('startDate').as('startDate'))
     .select(sumByPresence())
     .where('isActive', '=', true)
-    .where(isInScope(staff, input))
     .groupBy(['propertyId', 'companyId'])
     .orderBy(sql`min(start_date) > ${staff.today}`)
     .orderBy('notArrived', 'desc')

@@ -12,6 +12,7 @@ export const useFaultRooms = defineQuery(requestCalls.rooms, keptOffline);
 export const useFaultFigures = definePagedQuery(requestCalls.figures);
 
 export const useJobs = definePagedQuery(jobCalls.list);
+export const useJobIds = defineMutation(jobCalls.listIds);
 export const useAssignees = definePagedQuery(staffCalls.list);
 export const useAssignJobs = defineMutation(jobCalls.assign);
 export const useStartJobs = defineMutation(jobCalls.start);

@@ -1,18 +1,19 @@
-import { faultCategorySchema, type FaultCategory } from '@housing/domain';
+import { faultCategorySchema, type FaultCategory, type FaultRoom } from '@housing/domain';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
-import { Column, Grid, IconTile, Tappable, Text } from '@/components';
+import { Column, Grid, IconTile, StatusPill, Tappable, Text } from '@/components';
 import { t } from '@/i18n';
 import { colors, radius, space } from '@/theme';
 import { categoryLooks } from './faultLooks';
 
 interface CategoryTilesProps {
   value: FaultCategory | null | undefined;
+  reported: FaultRoom['reported'];
   onChange: (category: FaultCategory) => void;
 }
 
 /** Large pictures, for someone who reads neither language well. */
-export function CategoryTiles({ value, onChange }: CategoryTilesProps): ReactElement {
+export function CategoryTiles({ value, reported, onChange }: CategoryTilesProps): ReactElement {
   return (
     <Column role="radiogroup" aria-label={t('maintenance.category')}>
       <Grid columns={3}>
@@ -28,6 +29,9 @@ export function CategoryTiles({ value, onChange }: CategoryTilesProps): ReactEle
             <Text variant="detail" ink="main" align="center">
               {t(`maintenance.category.${category}`)}
             </Text>
+            {reported.some((fault) => fault.category === category) && (
+              <StatusPill label={t('newRequest.reported')} icon="flag" tone="caution" />
+            )}
           </Tappable>
         ))}
       </Grid>

@@ -7,13 +7,17 @@ import { t } from '@/i18n';
 const MINUTES_TO_FIX = HOURS_TO_FIX * 60;
 const URGENT_MINUTES = 4 * 60;
 
-interface Deadline {
+export interface Deadline {
   dueAt: Instant;
   resolvedAt?: Instant | null;
 }
 
 function minutesLeft(dueAt: Instant, now: Instant): number {
   return Math.min(Math.ceil(minutesBetween(now, dueAt)), MINUTES_TO_FIX);
+}
+
+function overdueBy(hours: number): string {
+  return hours > 0 ? t('maintenance.overdueBy', { hours }) : t('maintenance.status.overdue');
 }
 
 function describe({ dueAt, resolvedAt }: Deadline, now: Instant): PillProps {
@@ -23,7 +27,7 @@ function describe({ dueAt, resolvedAt }: Deadline, now: Instant): PillProps {
       : { label: t('maintenance.fixedLate'), tone: 'neutral', icon: 'time' };
   }
   const left = minutesLeft(dueAt, now);
-  if (left <= 0) return { label: t('maintenance.status.overdue'), tone: 'bad', icon: 'alarm' };
+  if (left <= 0) return { label: overdueBy(Math.floor(-left / 60)), tone: 'bad', icon: 'alarm' };
   const time = t('maintenance.duration', { hours: Math.floor(left / 60), minutes: left % 60 });
   const tone = left <= URGENT_MINUTES ? 'caution' : 'info';
   return { label: t('maintenance.timeLeft', { time }), tone, icon: 'time' };

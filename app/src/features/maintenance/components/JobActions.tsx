@@ -6,8 +6,14 @@ import { t } from '@/i18n';
 import { showToast } from '@/services/toast';
 import { useAssignees, useAssignJobs, useResolveJobs, useStartJobs } from '../api';
 
-interface JobSheetProps {
+/** One job, or those that are ticked. */
+interface Batch {
   jobIds: Id[];
+  name: string;
+  isStarted?: boolean;
+}
+
+interface JobSheetProps extends Batch {
   onDone: (outcome: JobsOutcome | undefined) => void;
   onClose: () => void;
 }
@@ -17,7 +23,7 @@ const presets = (['repaired', 'replaced', 'cleaned', 'noFault'] as const).map((p
   return { value: label, label };
 });
 
-function ResolveSheet({ jobIds, onDone, onClose }: JobSheetProps): ReactElement {
+function ResolveSheet({ jobIds, name, onDone, onClose }: JobSheetProps): ReactElement {
   const { send } = useResolveJobs();
   const form = useCallForm({
     schema: resolutionSchema,
@@ -28,6 +34,7 @@ function ResolveSheet({ jobIds, onDone, onClose }: JobSheetProps): ReactElement 
   return (
     <Sheet
       title={t('jobs.resolve')}
+      subtitle={name}
       form={form}
       onClose={onClose}
       action={{ label: t('jobs.markResolved'), onPress: form.submit, busy: form.isSaving }}
@@ -42,14 +49,20 @@ function ResolveSheet({ jobIds, onDone, onClose }: JobSheetProps): ReactElement 
   );
 }
 
-function AssignSheet({ jobIds, onDone, onClose }: JobSheetProps): ReactElement {
+function AssignSheet({ jobIds, name: subtitle, onDone, onClose }: JobSheetProps): ReactElement {
   const staff = useAssignees();
   const { send, failure, isSending } = useAssignJobs();
   const assign = async (staffId: Id): Promise<void> => {
     if (!isSending) onDone((await send({ jobIds, staffId })).data);
   };
   return (
-    <Sheet list title={t('jobs.assignTo')} error={failure?.message} onClose={onClose}>
+    <Sheet
+      list
+      title={t('jobs.assignTo')}
+      subtitle={subtitle}
+      error={failure?.message}
+      onClose={onClose}
+    >
       <PagedList
         query={{ ...staff, items: staff.items.filter(({ disabled }) => !disabled) }}
         empty={{ icon: 'people', title: t('common.noMatches') }}
@@ -63,14 +76,14 @@ function AssignSheet({ jobIds, onDone, onClose }: JobSheetProps): ReactElement {
 
 interface JobActions {
   /** Buttons that share a row. */
-  buttonsFor: (jobIds: Id[], canStart: boolean) => ReactElement;
+  buttonsFor: (batch: Batch) => ReactElement;
   /** Belongs to the screen, since a list's rows are recycled. */
   sheet: ReactElement | undefined;
 }
 
 export function useJobActions(afterwards?: () => void): JobActions {
   const start = useStartJobs();
-  const [open, setOpen] = useState<{ Form: typeof AssignSheet; jobIds: Id[] }>();
+  const [open, setOpen] = useState<{ Form: typeof AssignSheet; batch: Batch }>();
 
   function finish(outcome: JobsOutcome | undefined): void {
     if (!outcome) return;
@@ -83,30 +96,28 @@ export function useJobActions(afterwards?: () => void): JobActions {
 
   const shared = { grow: true, small: true, disabled: start.isSending };
   return {
-    sheet: open && (
-      <open.Form jobIds={open.jobIds} onDone={finish} onClose={() => setOpen(undefined)} />
-    ),
-    buttonsFor: (jobIds, canStart) => (
+    sheet: open && <open.Form {...open.batch} onDone={finish} onClose={() => setOpen(undefined)} />,
+    buttonsFor: (batch) => (
       <>
         <Button
           {...shared}
           kind="secondary"
           label={t('jobs.assign')}
-          onPress={() => setOpen({ Form: AssignSheet, jobIds })}
+          onPress={() => setOpen({ Form: AssignSheet, batch })}
         />
-        {canStart && (
+        {!batch.isStarted && (
           <Button
             {...shared}
             kind="secondary"
             label={t('jobs.start')}
-            onPress={async () => finish(await start.run({ jobIds }))}
+            onPress={async () => finish(await start.run({ jobIds: batch.jobIds }))}
           />
         )}
         <Button
           {...shared}
           kind="tonal"
           label={t('jobs.resolve')}
-          onPress={() => setOpen({ Form: ResolveSheet, jobIds })}
+          onPress={() => setOpen({ Form: ResolveSheet, batch })}
         />
       </>
     ),

@@ -1,69 +1,61 @@
-import { isolateName, type Job } from '@housing/domain';
-import type { ReactElement, ReactNode } from 'react';
-import { ListCard, PagedList, Row, Text } from '@/components';
+import type { Job } from '@housing/domain';
+import type { ReactElement } from 'react';
+import { PagedList, Row } from '@/components';
 import type { Selection } from '@/hooks';
 import { t } from '@/i18n';
 import { go } from '@/navigation/go';
 import type { PagedQuery } from '@/store';
 import { POLLED, useJobs } from '../api';
-import { Countdown } from './Countdown';
-import { categoryLooks, roomName, statusPill } from './faultLooks';
+import { FaultCard } from './FaultCard';
+import { faultName, noMatches } from './faultLooks';
 import { useJobActions } from './JobActions';
 import { useUnsentCards } from './UnsentCard';
 
-interface JobCardProps {
-  job: Job;
-  selection?: Selection;
-  children: ReactNode;
-}
-
-function JobCard({ job, selection, children }: JobCardProps): ReactElement {
-  const { id, category, requestCount, staffName } = job;
-  return (
-    <ListCard
-      {...categoryLooks[category]}
-      title={t(`maintenance.category.${category}`)}
-      subtitle={roomName(job.roomLabel)}
-      pill={statusPill(job.status)}
-      facts={[
-        { icon: 'business-outline', text: job.propertyName },
-        requestCount > 1 && { icon: 'layers', text: t('jobs.reports', { count: requestCount }) },
-        staffName !== null && { icon: 'person-outline', text: staffName },
-      ]}
-      badge={<Countdown dueAt={job.dueAt} />}
-      needsAction={job.overdue}
-      checked={selection?.has(id)}
-      onToggle={selection && (() => selection.toggle(id))}
-      onPress={() => go.to('Request', { id: job.requestId })}
-    >
-      <Text variant="detail" lines={2}>
-        {isolateName(job.description)}
-      </Text>
-      <Row>{children}</Row>
-    </ListCard>
-  );
-}
-
 interface JobListProps {
   jobs: PagedQuery<Job>;
+  isFiltered?: boolean;
   selection?: Selection;
 }
 
-export function JobList({ jobs, selection }: JobListProps): ReactElement {
+const noJobs = {
+  icon: 'checkmark-done',
+  tone: 'good',
+  title: t('jobs.emptyTitle'),
+  hint: t('jobs.emptyHint'),
+} as const;
+
+export function JobList({ jobs, isFiltered, selection }: JobListProps): ReactElement {
   const { buttonsFor, sheet } = useJobActions();
   const unsent = useUnsentCards();
   const isSelecting = Boolean(selection?.ids.length);
+
+  function renderJob(job: Job): ReactElement {
+    const { id, requestCount, staffName, status } = job;
+    const batch = { jobIds: [id], name: faultName(job), isStarted: status === 'in_progress' };
+    return (
+      <FaultCard
+        fault={job}
+        facts={[
+          requestCount > 1 && { icon: 'layers', text: t('jobs.reports', { count: requestCount }) },
+          staffName !== null && { icon: 'person-outline', text: staffName },
+        ]}
+        checked={selection?.has(id)}
+        onToggle={selection && (() => selection.toggle(id))}
+        onPress={() => go.to('Request', { id: job.requestId })}
+      >
+        {!isSelecting && <Row>{buttonsFor(batch)}</Row>}
+      </FaultCard>
+    );
+  }
+
   return (
     <>
       <PagedList
+        live
         query={jobs}
         header={unsent}
-        empty={{ icon: 'checkmark-done', title: t('jobs.emptyTitle'), hint: t('jobs.emptyHint') }}
-        renderItem={(job) => (
-          <JobCard job={job} selection={selection}>
-            {!isSelecting && buttonsFor([job.id], job.status !== 'in_progress')}
-          </JobCard>
-        )}
+        empty={isFiltered ? noMatches : noJobs}
+        renderItem={renderJob}
       />
       {sheet}
     </>

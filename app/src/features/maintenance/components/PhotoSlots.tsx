@@ -1,42 +1,23 @@
 import { MAX_REQUEST_PHOTOS } from '@housing/domain';
 import { Image } from 'expo-image';
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { Linking, StyleSheet, View } from 'react-native';
 import { Button, ErrorStrip, Field, Grid, IconButton, Note, Row } from '@/components';
 import { t } from '@/i18n';
-import type { PickedFile } from '@/services/fileTypes';
-import { pickPhotos, type PhotoSource } from '@/services/pickPhotos';
 import { radius, space } from '@/theme';
-
-interface PhotoSlotsProps {
-  photos: PickedFile[];
-  onChange: (photos: PickedFile[]) => void;
-}
+import type { Photos } from '../hooks/usePhotos';
 
 const sources = [
   { source: 'camera', icon: 'camera-outline', label: t('newRequest.takePhoto') },
   { source: 'library', icon: 'images-outline', label: t('newRequest.choosePhotos') },
 ] as const;
 
-export function PhotoSlots({ photos, onChange }: PhotoSlotsProps): ReactElement {
-  const [problem, setProblem] = useState<'denied' | 'unreadable'>();
-  const [busyWith, setBusyWith] = useState<PhotoSource>();
-  const room = MAX_REQUEST_PHOTOS - photos.length;
-
-  async function add(source: PhotoSource): Promise<void> {
-    setProblem(undefined);
-    const picked = await pickPhotos(source, room, () => setBusyWith(source)).catch(
-      () => 'unreadable' as const,
-    );
-    setBusyWith(undefined);
-    if (typeof picked === 'string') setProblem(picked);
-    else onChange([...photos, ...picked]);
-  }
-
+export function PhotoSlots({ photos }: { photos: Photos }): ReactElement {
+  const { files, resizing, problem, add, remove } = photos;
   return (
     <Field label={t('maintenance.photos')} optional>
       <Grid columns={MAX_REQUEST_PHOTOS}>
-        {photos.map((photo, index) => (
+        {files.map((photo, index) => (
           <View key={photo.uri}>
             <Image
               source={photo.uri}
@@ -49,13 +30,13 @@ export function PhotoSlots({ photos, onChange }: PhotoSlotsProps): ReactElement 
                 icon="close"
                 kind="secondary"
                 label={t('newRequest.removePhoto', { number: index + 1 })}
-                onPress={() => onChange(photos.filter((other) => other !== photo))}
+                onPress={() => remove(photo)}
               />
             </View>
           </View>
         ))}
       </Grid>
-      {room > 0 && (
+      {files.length < MAX_REQUEST_PHOTOS && (
         <Row>
           {sources.map(({ source, ...look }) => (
             <Button
@@ -64,8 +45,8 @@ export function PhotoSlots({ photos, onChange }: PhotoSlotsProps): ReactElement 
               grow
               small
               kind="secondary"
-              busy={busyWith === source}
-              disabled={Boolean(busyWith)}
+              busy={resizing === source}
+              disabled={Boolean(resizing)}
               onPress={() => add(source)}
             />
           ))}

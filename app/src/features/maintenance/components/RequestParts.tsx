@@ -20,18 +20,18 @@ import {
   Sheet,
   Tappable,
   Text,
-  type IconName,
 } from '@/components';
 import { format, t } from '@/i18n';
-import { radius, type Tone } from '@/theme';
+import { radius } from '@/theme';
+import { statusLooks, type Look } from './faultLooks';
 
-const eventLooks: Record<RequestEventKind, { icon: IconName; tone: Tone }> = {
-  created: { icon: 'flag', tone: 'caution' },
-  assigned: { icon: 'person', tone: 'indigo' },
-  started: { icon: 'construct', tone: 'brand' },
-  resolved: { icon: 'checkmark', tone: 'good' },
+const eventLooks: Record<RequestEventKind, Look> = {
+  created: statusLooks.open,
+  assigned: statusLooks.assigned,
+  started: statusLooks.in_progress,
+  resolved: statusLooks.resolved,
   reopened: { icon: 'refresh', tone: 'bad' },
-  closed: { icon: 'lock-closed', tone: 'neutral' },
+  closed: statusLooks.closed,
 };
 
 export function RequestTimeline({ timeline }: Pick<RequestDetail, 'timeline'>): ReactElement {

@@ -5,10 +5,14 @@ import { useAppDispatch, useAppSelector } from '@/store';
 import { dropUnsent, unsentChanged, type UnsentRequest } from '../queue/unsentRequests';
 import { categoryLooks } from './faultLooks';
 
+const QUEUED = { text: 'newRequest.queued', photos: 'newRequest.photosQueued' } as const;
+const REFUSED = { text: 'newRequest.notSent', photos: 'newRequest.photoNotSent' } as const;
+
 function pillOf({ requestId, refusal }: UnsentRequest): PillProps {
+  const unsent = requestId ? 'photos' : 'text';
   return refusal
-    ? { label: t(requestId ? 'newRequest.photoNotSent' : 'newRequest.notSent'), tone: 'bad' }
-    : { label: t(requestId ? 'newRequest.photosQueued' : 'newRequest.queued'), tone: 'caution' };
+    ? { label: t(REFUSED[unsent]), tone: 'bad', icon: 'alert-circle' }
+    : { label: t(QUEUED[unsent]), tone: 'caution', icon: 'cloud-upload' };
 }
 
 function UnsentCard({ request }: { request: UnsentRequest }): ReactElement {

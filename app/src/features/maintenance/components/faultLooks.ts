@@ -4,7 +4,12 @@ import { t } from '@/i18n';
 import { go } from '@/navigation/go';
 import type { Tone } from '@/theme';
 
-export const categoryLooks: Record<FaultCategory, { icon: IconName; tone: Tone }> = {
+export interface Look {
+  icon: IconName;
+  tone: Tone;
+}
+
+export const categoryLooks: Record<FaultCategory, Look> = {
   plumbing: { icon: 'water', tone: 'brand' },
   electrical: { icon: 'flash', tone: 'caution' },
   ac: { icon: 'snow', tone: 'info' },
@@ -13,20 +18,25 @@ export const categoryLooks: Record<FaultCategory, { icon: IconName; tone: Tone }
   other: { icon: 'construct', tone: 'neutral' },
 };
 
-const statusTones: Record<RequestStatus, Tone> = {
-  open: 'caution',
-  assigned: 'indigo',
-  in_progress: 'brand',
-  resolved: 'good',
-  closed: 'neutral',
+/** Each has its own picture, for those who do not read the word. */
+export const statusLooks: Record<RequestStatus, Look> = {
+  open: { icon: 'flag', tone: 'caution' },
+  assigned: { icon: 'person', tone: 'indigo' },
+  in_progress: { icon: 'construct', tone: 'brand' },
+  resolved: { icon: 'checkmark', tone: 'good' },
+  closed: { icon: 'lock-closed', tone: 'neutral' },
 };
 
 export function statusPill(status: RequestStatus): PillProps {
-  return { label: t(`maintenance.status.${status}`), tone: statusTones[status] };
+  return { ...statusLooks[status], label: t(`maintenance.status.${status}`) };
 }
 
 export function roomName(label: string | null): string {
   return label === null ? t('maintenance.sharedArea') : t('maintenance.inRoom', { label });
+}
+
+export function faultName(fault: { category: FaultCategory; roomLabel: string | null }): string {
+  return `${t(`maintenance.category.${fault.category}`)} · ${roomName(fault.roomLabel)}`;
 }
 
 export function placeName(place: { roomLabel: string | null; propertyName: string }): string {
@@ -34,3 +44,9 @@ export function placeName(place: { roomLabel: string | null; propertyName: strin
 }
 
 export const reportAction = { label: t('maintenance.report'), onPress: () => go.to('NewRequest') };
+
+export const noMatches = {
+  icon: 'search',
+  title: t('common.noMatches'),
+  hint: t('common.noMatchesHint'),
+} as const;

@@ -1,11 +1,11 @@
-import { jobFilterSchema, type JobFilter } from '@housing/domain';
+import { jobGroupSchema, type JobFilter } from '@housing/domain';
 import { useState, type ReactElement } from 'react';
 import { FilterChips, Screen, SelectionBar } from '@/components';
 import { useSelection } from '@/hooks';
 import { t } from '@/i18n';
 import { go } from '@/navigation/go';
 import type { ScreenProps } from '@/navigation/params';
-import { POLLED, useJobs } from '../api';
+import { POLLED, useJobIds, useJobs } from '../api';
 import { everything, FaultFilterSheet } from '../components/FaultFilterSheet';
 import { reportAction } from '../components/faultLooks';
 import { useJobActions } from '../components/JobActions';
@@ -15,6 +15,7 @@ export function JobsScreen({ route: { params } }: ScreenProps<'Jobs'>): ReactEle
   const [filter, setFilter] = useState<JobFilter>({ ...params });
   const [isFiltering, setIsFiltering] = useState(false);
   const jobs = useJobs(filter, POLLED);
+  const jobIds = useJobIds();
   const selection = useSelection();
   const { buttonsFor, sheet } = useJobActions(selection.clear);
 
@@ -23,12 +24,19 @@ export function JobsScreen({ route: { params } }: ScreenProps<'Jobs'>): ReactEle
     setFilter(next);
   }
 
+  async function selectAll(): Promise<void> {
+    const matching = await jobIds.run(filter);
+    if (matching) selection.replace(matching.ids);
+  }
+
   const counts = jobs.data?.counts;
-  const groups = jobFilterSchema.shape.only
-    .unwrap()
-    .options.map((value) => ({ value, label: t(`jobs.only.${value}`), count: counts?.[value] }));
-  const isSelecting = selection.ids.length > 0;
-  const selectAll = (): void => selection.replace(jobs.items.map(({ id }) => id));
+  const groups = jobGroupSchema.options.map((value) => ({
+    value,
+    label: t(`jobs.only.${value}`),
+    count: counts?.[value],
+  }));
+  const filterCount = [filter.propertyId, filter.category].filter(Boolean).length;
+  const { ids } = selection;
   return (
     <Screen
       list
@@ -39,7 +47,7 @@ export function JobsScreen({ route: { params } }: ScreenProps<'Jobs'>): ReactEle
         {
           icon: 'options-outline',
           label: t('common.filters'),
-          count: [filter.propertyId, filter.category].filter(Boolean).length,
+          count: filterCount,
           onPress: () => setIsFiltering(true),
         },
       ]}
@@ -51,18 +59,23 @@ export function JobsScreen({ route: { params } }: ScreenProps<'Jobs'>): ReactEle
         />
       }
       footer={
-        isSelecting && (
+        ids.length > 0 && (
           <SelectionBar
-            count={selection.ids.length}
+            count={ids.length}
             onClear={selection.clear}
-            onSelectAll={jobs.hasMore ? undefined : selectAll}
+            onSelectAll={selectAll}
+            isSelectingAll={jobIds.isSending}
           >
-            {buttonsFor(selection.ids, true)}
+            {buttonsFor({ jobIds: ids, name: t('jobs.count', { count: ids.length }) })}
           </SelectionBar>
         )
       }
     >
-      <JobList jobs={jobs} selection={selection} />
+      <JobList
+        jobs={jobs}
+        isFiltered={Boolean(filter.only) || filterCount > 0}
+        selection={selection}
+      />
       {sheet}
       {isFiltering && (
         <FaultFilterSheet

@@ -1,35 +1,42 @@
 import { requestFilterSchema, type RequestFilter, type RequestRow } from '@housing/domain';
 import { useState, type ReactElement } from 'react';
-import { FilterChips, ListCard, PagedList, Screen } from '@/components';
+import { FilterChips, List, PagedList, Screen, type Option } from '@/components';
 import { useUser } from '@/hooks';
 import { format, t } from '@/i18n';
 import { go } from '@/navigation/go';
 import type { ScreenProps } from '@/navigation/params';
 import { POLLED, useRequests } from '../api';
-import { Countdown } from '../components/Countdown';
+import { FaultCard } from '../components/FaultCard';
 import { everything, FaultFilterSheet } from '../components/FaultFilterSheet';
-import { categoryLooks, roomName, reportAction, statusPill } from '../components/faultLooks';
+import { noMatches, reportAction } from '../components/faultLooks';
 import { useUnsentCards } from '../components/UnsentCard';
 
-const statuses = requestFilterSchema.shape.status
-  .unwrap()
-  .options.map((value) => ({ value, label: t(`maintenance.status.${value}`) }));
+type Status = RequestFilter['status'];
 
-function RequestCard({ request }: { request: RequestRow }): ReactElement {
-  const { id, category, status, createdAt, dueAt, resolvedAt } = request;
+const noRequests = {
+  icon: 'construct',
+  title: t('maintenance.emptyTitle'),
+  hint: t('maintenance.emptyHint'),
+} as const;
+
+function statusOptions(counts: Partial<Record<string, number>> = {}): Option<Status>[] {
+  const statuses = requestFilterSchema.shape.status.unwrap().options;
+  return [
+    everything,
+    ...statuses.map((value) => ({
+      value,
+      label: t(`maintenance.status.${value}`),
+      count: counts[value],
+    })),
+  ];
+}
+
+function renderRequest(request: RequestRow): ReactElement {
   return (
-    <ListCard
-      {...categoryLooks[category]}
-      title={t(`maintenance.category.${category}`)}
-      subtitle={roomName(request.roomLabel)}
-      pill={statusPill(status)}
-      facts={[
-        { icon: 'business-outline', text: request.propertyName },
-        { icon: 'calendar-outline', text: format.instant(createdAt) },
-      ]}
-      badge={<Countdown dueAt={dueAt} resolvedAt={resolvedAt} />}
-      needsAction={request.overdue}
-      onPress={() => go.to('Request', { id })}
+    <FaultCard
+      fault={request}
+      facts={[{ icon: 'calendar-outline', text: format.instant(request.createdAt) }]}
+      onPress={() => go.to('Request', { id: request.id })}
     />
   );
 }
@@ -49,7 +56,7 @@ export function RequestListScreen(props: ScreenProps<'Maintenance' | 'Requests'>
   return (
     <Screen
       list
-      title={t('maintenance.title')}
+      title={t(role === 'worker' ? 'menu.Requests' : 'maintenance.title')}
       actions={[
         canFilter && {
           icon: 'stats-chart-outline',
@@ -65,8 +72,8 @@ export function RequestListScreen(props: ScreenProps<'Maintenance' | 'Requests'>
       ]}
       toolbar={
         canFilter && (
-          <FilterChips<RequestFilter['status']>
-            options={[everything, ...statuses]}
+          <FilterChips
+            options={statusOptions(requests.data?.counts)}
             value={status}
             onChange={(chosen) => setFilter({ ...filter, status: chosen })}
           />
@@ -74,20 +81,18 @@ export function RequestListScreen(props: ScreenProps<'Maintenance' | 'Requests'>
       }
       add={report}
     >
-      <PagedList
-        query={requests}
-        header={unsent}
-        empty={
-          isFiltered
-            ? { icon: 'search', title: t('common.noMatches'), hint: t('common.noMatchesHint') }
-            : {
-                icon: 'construct',
-                title: t('maintenance.emptyTitle'),
-                hint: t('maintenance.emptyHint'),
-              }
-        }
-        renderItem={(request) => <RequestCard request={request} />}
-      />
+      {unsent && requests.items.length === 0 ? (
+        // The report is safe, which an empty state or a connection error beside it would belie.
+        <List items={[]} header={unsent} renderItem={renderRequest} onRefresh={requests.refetch} />
+      ) : (
+        <PagedList
+          live
+          query={requests}
+          header={unsent}
+          empty={isFiltered ? noMatches : { ...noRequests, action: report }}
+          renderItem={renderRequest}
+        />
+      )}
       {isFiltering && (
         <FaultFilterSheet
           filter={filter}

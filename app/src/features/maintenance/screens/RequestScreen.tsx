@@ -14,13 +14,14 @@ import {
   StatusPill,
   Text,
 } from '@/components';
+import { useUser } from '@/hooks';
 import { format, t } from '@/i18n';
 import { go } from '@/navigation/go';
 import type { ScreenProps } from '@/navigation/params';
 import { showToast } from '@/services/toast';
 import { POLLED, useReopenRequest, useRequest } from '../api';
 import { Countdown, CountdownBar } from '../components/Countdown';
-import { categoryLooks, placeName, statusPill } from '../components/faultLooks';
+import { categoryLooks, faultName, placeName, statusPill } from '../components/faultLooks';
 import { useJobActions } from '../components/JobActions';
 import { RequestPhotos, RequestTimeline } from '../components/RequestParts';
 
@@ -46,7 +47,9 @@ function Summary({ request }: { request: RequestDetail }): ReactElement {
   );
 }
 
-function People({ reporterName, staffName, job }: RequestDetail): ReactElement | null {
+function People({ staffName, job, ...request }: RequestDetail): ReactElement | null {
+  // A worker sees only their own requests.
+  const reporterName = useUser().role === 'worker' ? null : request.reporterName;
   if (!reporterName && !staffName && !job) return null;
   return (
     <Card rows>
@@ -71,9 +74,18 @@ export function RequestScreen({ route: { params } }: ScreenProps<'Request'>): Re
   const query = useRequest({ id }, POLLED);
   const reopen = useReopenRequest();
   const { buttonsFor, sheet } = useJobActions();
-  const { job, status, canReopen } = query.data ?? {};
+  const shown = query.data;
 
-  const notFixed = canReopen && (
+  const jobButtons = shown?.job && (
+    <Row>
+      {buttonsFor({
+        jobIds: [shown.job.id],
+        name: faultName(shown),
+        isStarted: shown.status === 'in_progress',
+      })}
+    </Row>
+  );
+  const notFixed = shown?.canReopen && (
     <Button
       kind="danger"
       icon="thumbs-down-outline"
@@ -87,7 +99,7 @@ export function RequestScreen({ route: { params } }: ScreenProps<'Request'>): Re
       title={t('maintenance.requestTitle')}
       subtitle={t('maintenance.request', { number: `#${id}` })}
       onRefresh={query.refetch}
-      footer={job ? <Row>{buttonsFor([job.id], status !== 'in_progress')}</Row> : notFixed}
+      footer={jobButtons ?? notFixed}
     >
       <QueryView query={query}>
         {(request) => (

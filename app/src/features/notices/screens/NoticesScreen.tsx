@@ -13,14 +13,21 @@ import {
   type IconName,
 } from '@/components';
 import { format, t } from '@/i18n';
+import type { Tone } from '@/theme';
 import { useMarkRead, useNotices } from '../api';
-import { openerOf } from '../openerOf';
+import { openTarget } from '../openTarget';
 
 const icons: Record<NoticeTarget['type'], IconName> = {
   contract: 'calendar',
   property: 'business',
   request: 'construct',
   deletion: 'trash',
+};
+
+const kindLooks: Partial<Record<string, { icon: IconName; tone: Tone }>> = {
+  roomJobOverdue: { icon: 'alarm', tone: 'bad' },
+  sharedJobOverdue: { icon: 'alarm', tone: 'bad' },
+  requestResolved: { icon: 'checkmark-circle', tone: 'good' },
 };
 
 /** Marks what is on screen as read, and gives the ids that were unread when they appeared. */
@@ -39,11 +46,11 @@ function useNewlyRead(notices: Notice[]): Id[] {
 }
 
 function NoticeCard({ notice, isNew }: { notice: Notice; isNew: boolean }): ReactElement {
-  const { text, target, createdAt } = notice;
+  const { kind, text, target, createdAt } = notice;
   return (
-    <Card padding="md" onPress={openerOf(target)}>
+    <Card padding="md" onPress={() => openTarget(target)}>
       <Row gap="md" align="flex-start">
-        <IconTile icon={icons[target.type]} tone={isNew ? 'brand' : 'neutral'} />
+        <IconTile icon={icons[target.type]} {...kindLooks[kind]} />
         <Column gap="xs" grow>
           <Text variant={isNew ? 'strong' : 'body'}>{text}</Text>
           <Row justify="space-between">

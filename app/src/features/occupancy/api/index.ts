@@ -2,7 +2,7 @@ import { occupancyCalls, workerCalls } from '@housing/domain';
 import { defineDownload, defineMutation, definePagedQuery, defineQuery } from '@/store';
 
 export const useRecordChecks = defineMutation(occupancyCalls.record);
-export const useSites = defineQuery(occupancyCalls.listSites);
+export const useSites = definePagedQuery(occupancyCalls.listSites);
 export const useCrews = defineQuery(occupancyCalls.listCrews);
 export const useWorkerIds = defineQuery(workerCalls.listIds);
 export const useOccupancyNow = defineQuery(occupancyCalls.now);

@@ -8,11 +8,11 @@ import { PRESENCES } from './presence';
 
 interface PresenceTilesProps {
   presence: Presence;
-  propertyId: Id | undefined;
+  property: { id: Id; name: string } | undefined;
 }
 
 /** Each count opens the people behind it: a manager's list of workers, or the staff's desk. */
-export function PresenceTiles({ presence, propertyId }: PresenceTilesProps): ReactElement {
+export function PresenceTiles({ presence, property }: PresenceTilesProps): ReactElement {
   const isStaff = useUser().role === 'staff';
   return (
     <Grid columns={PRESENCES.length}>
@@ -24,7 +24,9 @@ export function PresenceTiles({ presence, propertyId }: PresenceTilesProps): Rea
             tone={tone}
             padding="sm"
             onPress={() =>
-              isStaff ? go.to('CheckInDesk') : go.to('Workers', { status, propertyId })
+              isStaff
+                ? go.to('CheckInDesk', { search: property?.name })
+                : go.to('Workers', { status, propertyId: property?.id })
             }
           >
             <Figures figures={[{ label, value: presence[status], ink: tone }]} />

@@ -1,12 +1,13 @@
 import { isolateName, type Presence } from '@housing/domain';
 import type { ReactElement } from 'react';
-import { FilterChips, type Option, SearchStrip } from '@/components';
+import { FilterChips, type Option, SearchStrip, ToggleChips } from '@/components';
 import { t } from '@/i18n';
 import { PRESENCES } from './presence';
 
 export interface RollFilter {
   status: keyof Presence | 'noBed';
-  crew?: string;
+  /** None means all. */
+  crews: string[];
   search?: string;
 }
 
@@ -29,7 +30,7 @@ export function RollCallFilters(props: RollCallFiltersProps): ReactElement {
     statuses.push({ value: 'noBed', label: t('workers.status.noBed'), count: withoutBed });
   }
   const crewOptions = (crews ?? []).flatMap(({ name, ...counts }) =>
-    name && status !== 'noBed' && (counts[status] > 0 || name === filter.crew)
+    name && status !== 'noBed' && (counts[status] > 0 || filter.crews.includes(name))
       ? { value: name, label: isolateName(name), count: counts[status] }
       : [],
   );
@@ -43,14 +44,14 @@ export function RollCallFilters(props: RollCallFiltersProps): ReactElement {
       <FilterChips
         options={statuses}
         value={status}
-        onChange={(chosen) => onChange({ status: chosen, search: filter.search })}
+        onChange={(chosen) => onChange({ ...filter, status: chosen })}
       />
       {crewOptions.length > 0 && (
-        <FilterChips<string | undefined>
+        <ToggleChips
           label={t('workers.field.crew')}
-          options={[{ value: undefined, label: t('occupancy.allCrews') }, ...crewOptions]}
-          value={filter.crew}
-          onChange={(crew) => onChange({ ...filter, crew })}
+          options={crewOptions}
+          values={filter.crews}
+          onChange={(chosen) => onChange({ ...filter, crews: chosen })}
         />
       )}
     </>

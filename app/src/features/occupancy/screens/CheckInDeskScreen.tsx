@@ -1,13 +1,12 @@
-import { isolateName, searchForm, type Site } from '@housing/domain';
+import { isolateName, type Site } from '@housing/domain';
 import { type ReactElement, useState } from 'react';
-import { EmptyState, List, ListCard, QueryView, Screen, SearchStrip } from '@/components';
+import { ListCard, PagedList, Screen, SearchStrip } from '@/components';
 import { useToday } from '@/hooks';
 import { format, t } from '@/i18n';
 import { go } from '@/navigation/go';
+import type { ScreenProps } from '@/navigation/params';
 import { useSites } from '../api';
 import { PRESENCES } from '../components/presence';
-
-const MOST_WITHOUT_SEARCH = 6;
 
 function SiteCard({ site }: { site: Site }): ReactElement {
   const hasStarted = site.startDate <= useToday();
@@ -34,42 +33,34 @@ function SiteCard({ site }: { site: Site }): ReactElement {
   );
 }
 
-export function CheckInDeskScreen(): ReactElement {
-  const query = useSites();
-  const [search, setSearch] = useState('');
-  const sites = query.data?.sites ?? [];
-  const words = searchForm(search).split(' ');
-  const matches = sites.filter(({ propertyName, companyName }) => {
-    const names = searchForm(`${propertyName} ${companyName}`);
-    return words.every((word) => names.includes(word));
-  });
-  const nothing = search ? (
-    <EmptyState icon="search" title={t('common.noMatches')} hint={t('common.noMatchesHint')} />
-  ) : (
-    <EmptyState icon="bus" title={t('occupancy.noSites')} hint={t('occupancy.noSitesHint')} />
-  );
+export function CheckInDeskScreen({ route: { params } }: ScreenProps<'CheckInDesk'>): ReactElement {
+  const [search, setSearch] = useState(params?.search ?? '');
+  const sites = useSites({ search });
   return (
     <Screen
       list
       title={t('occupancy.desk')}
       subtitle={t('occupancy.deskHint')}
+      actions={[
+        {
+          icon: 'hourglass-outline',
+          label: t('occupancy.endedContracts'),
+          onPress: () => go.to('Occupancy', { kind: 'contractEnd' }),
+        },
+      ]}
       toolbar={
-        (sites.length > MOST_WITHOUT_SEARCH || search !== '') && (
-          <SearchStrip
-            placeholder={t('occupancy.searchSites')}
-            value={search}
-            onChange={setSearch}
-          />
-        )
+        <SearchStrip placeholder={t('occupancy.searchSites')} value={search} onChange={setSearch} />
       }
     >
-      <List
-        items={matches}
-        source={search}
+      <PagedList
+        query={sites}
         keyOf={({ propertyId, companyId }) => `${propertyId}/${companyId}`}
+        empty={
+          search
+            ? { icon: 'search', title: t('common.noMatches'), hint: t('common.noMatchesHint') }
+            : { icon: 'bus', title: t('occupancy.noSites'), hint: t('occupancy.noSitesHint') }
+        }
         renderItem={(site) => <SiteCard site={site} />}
-        onRefresh={query.refetch}
-        header={<QueryView query={query}>{() => matches.length === 0 && nothing}</QueryView>}
       />
     </Screen>
   );

@@ -1,6 +1,6 @@
 import { type CheckEventFilter, type Id, isolateName } from '@housing/domain';
 import { type ReactElement, useState } from 'react';
-import { FilterChips, PagedList, Picker, QueryView, Screen } from '@/components';
+import { Button, FilterChips, PagedList, Picker, QueryView, Screen } from '@/components';
 import { useToday } from '@/hooks';
 import { t } from '@/i18n';
 import type { ScreenProps } from '@/navigation/params';
@@ -15,7 +15,7 @@ import { EventCard } from '../components/EventCard';
 import { OccupancyChart } from '../components/OccupancyChart';
 import { PresenceTiles } from '../components/PresenceTiles';
 import { type Period, RangeFilter, rangeOf } from '../components/RangeFilter';
-import { useOnChange } from '../hooks/useOnChange';
+import { useNews } from '../hooks/useNews';
 
 const POLL_SECONDS = 15;
 
@@ -25,9 +25,9 @@ const KINDS = {
   out: { type: 'out' },
   contractEnd: { byContractEnd: true },
 } satisfies Record<string, CheckEventFilter>;
-type Kind = keyof typeof KINDS;
+export type EventKind = keyof typeof KINDS;
 
-const kindOptions = (Object.keys(KINDS) as Kind[]).map((value) => ({
+const kindOptions = (Object.keys(KINDS) as EventKind[]).map((value) => ({
   value,
   label: t(`occupancy.kind.${value}`),
 }));
@@ -35,7 +35,7 @@ const kindOptions = (Object.keys(KINDS) as Kind[]).map((value) => ({
 export function OccupancyScreen({ route: { params } }: ScreenProps<'Occupancy'>): ReactElement {
   const [propertyId, setPropertyId] = useState(params?.propertyId);
   const [period, setPeriod] = useState<Period>(30);
-  const [kind, setKind] = useState<Kind>('all');
+  const [kind, setKind] = useState(params?.kind ?? 'all');
   const scope = { propertyId, ...rangeOf(period, useToday()) };
   const filter = { ...scope, ...KINDS[kind] };
 
@@ -46,7 +46,7 @@ export function OccupancyScreen({ route: { params } }: ScreenProps<'Occupancy'>)
   const events = useCheckEvents(filter);
   const workbook = useEventsExport();
   const readHistory = (): Promise<unknown> => Promise.all([events.refetch(), daily.refetch()]);
-  useOnChange(now.data?.revision, () => void readHistory());
+  const news = useNews(now.data?.revision, readHistory);
 
   return (
     <Screen
@@ -77,8 +77,16 @@ export function OccupancyScreen({ route: { params } }: ScreenProps<'Occupancy'>)
           <RangeFilter period={period} onChange={setPeriod} />
         </>
       }
+      footer={
+        news.isWaiting && (
+          <Button kind="tonal" icon="arrow-up" label={t('occupancy.showNew')} onPress={news.show} />
+        )
+      }
     >
       <PagedList
+        key={news.listKey}
+        live
+        onScrolledAway={news.onScrolledAway}
         query={{
           ...events,
           failure: events.failure ?? now.failure,
@@ -91,7 +99,12 @@ export function OccupancyScreen({ route: { params } }: ScreenProps<'Occupancy'>)
         }}
         header={
           <>
-            {now.data && <PresenceTiles presence={now.data} propertyId={propertyId} />}
+            {now.data && (
+              <PresenceTiles
+                presence={now.data}
+                property={properties.find(({ id }) => id === propertyId)}
+              />
+            )}
             {events.data && (
               <QueryView query={daily} loading={null}>
                 {({ days }) => <OccupancyChart days={days} />}

@@ -12,18 +12,18 @@ import { RollCallFilters, type RollFilter } from '../components/RollCallFilters'
 import { useTicks } from '../hooks/useTicks';
 
 /** Arrivals come by the busload; people leave and return a few at a time. */
-function startsTicked({ status, crew }: RollFilter): boolean {
-  return status === 'notArrived' || crew !== undefined;
+function startsTicked({ status }: RollFilter): boolean {
+  return status === 'notArrived';
 }
 
 export function RollCallScreen({ route: { params } }: ScreenProps<'RollCall'>): ReactElement {
   const { site } = params;
   const { companyId, propertyId } = site;
-  const [filter, setFilter] = useState<RollFilter>({ status: params.status });
+  const [filter, setFilter] = useState<RollFilter>({ status: params.status, crews: [] });
   const [needsBed, setNeedsBed] = useState<WorkerRow>();
-  const { status } = filter;
+  const { status, search } = filter;
   const hasBeds = status !== 'noBed';
-  const listed = { ...filter, companyId, propertyId: hasBeds ? propertyId : undefined };
+  const listed = { status, search, companyId, ...(hasBeds && { propertyId, crews: filter.crews }) };
   const list = useWorkers(listed);
   const listedIds = useWorkerIds(listed);
   const crews = useCrews({ companyId, propertyId }).data?.crews;
@@ -33,10 +33,14 @@ export function RollCallScreen({ route: { params } }: ScreenProps<'RollCall'>): 
   const isAnyTicked = ticks.ids.length > 0;
 
   function changeFilter(next: RollFilter): void {
-    if (next.status !== status || next.crew !== filter.crew) ticks.reset(startsTicked(next));
+    if (next.status !== status || next.crews !== filter.crews) ticks.reset(startsTicked(next));
     setFilter(next);
   }
 
+  const showBeds = {
+    label: t('occupancy.showBeds'),
+    onPress: () => changeFilter({ ...filter, status: 'in' }),
+  };
   return (
     <Screen
       list
@@ -56,12 +60,13 @@ export function RollCallScreen({ route: { params } }: ScreenProps<'RollCall'>): 
       <PagedList
         query={{ ...list, refetch: () => Promise.all([list.refetch(), listedIds.refetch()]) }}
         empty={
-          filter.search
+          search
             ? { icon: 'search', title: t('common.noMatches'), hint: t('occupancy.otherListsHint') }
             : {
                 icon: 'checkmark-done',
                 title: t(`occupancy.nobody.${status}`),
                 hint: t('occupancy.otherListsHint'),
+                action: status === 'notArrived' ? showBeds : undefined,
               }
         }
         header={

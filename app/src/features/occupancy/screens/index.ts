@@ -1,14 +1,14 @@
 import type { Id, Presence, Site } from '@housing/domain';
 import type { ScreenTable } from '@/navigation/params';
 import { CheckInDeskScreen } from './CheckInDeskScreen';
-import { OccupancyScreen } from './OccupancyScreen';
+import { type EventKind, OccupancyScreen } from './OccupancyScreen';
 import { RollCallScreen } from './RollCallScreen';
 
 declare module '@/navigation/params' {
   interface ScreenParams {
-    CheckInDesk: undefined;
+    CheckInDesk: { search?: string } | undefined;
     RollCall: { site: Site; status: keyof Presence };
-    Occupancy: { propertyId?: Id } | undefined;
+    Occupancy: { propertyId?: Id; kind?: EventKind } | undefined;
   }
 }
 
