@@ -60,6 +60,6 @@ test('7. a request made offline with two photos outlasts a restart and a lost re
   await app.tap(t('maintenance.category.electrical'));
   await app.tap(t('common.apply'));
   await expect(app.text(description)).toBeVisible();
-  await app.tap(app.control(t('maintenance.category.electrical')).last());
+  await app.tap(app.control(new RegExp(`^${t('maintenance.category.electrical')} · `)).last());
   await expect(app.control(t('maintenance.photo', { number: 2 }))).toBeVisible();
 });

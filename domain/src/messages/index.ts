@@ -74,7 +74,9 @@ export function translate(
   code: MessageCode,
   values: MessageValues = {},
 ): string {
-  return translateKey(code, { lng: language, count: values.count, replace: values });
+  // A message nested in this one takes its language from `replace`.
+  const replace = { ...values, lng: language };
+  return translateKey(code, { lng: language, count: values.count, replace });
 }
 
 const english = messagesIn('en').translation;

@@ -3,6 +3,7 @@ import {
   type CheckType,
   checkTimeSchema,
   contractCalls,
+  dashboardCalls,
   type Id,
   occupancyCalls,
 } from '@housing/domain';
@@ -67,6 +68,7 @@ it('refuses a crew before its contract starts, and counts a repeated check-in on
     notArrived: 3,
     onLeave: 0,
   });
+  expect((await company.call(dashboardCalls.show)).occupancyPercent).toBe(98);
   expect(await chart('07-14', '07-20')).toEqual(['0/0', '147/150']);
 });
 
@@ -143,6 +145,16 @@ it('charts released workers and beds that are given back', async () => {
   expect(await chart('07-14', '07-15')).toEqual(['200/200', '160/200']);
   expect(await chart('07-31', '08-01')).toEqual(['160/200', '160/160']);
   expect(await events({ type: 'out' })).toMatchObject(Array(40).fill({ source: 'bedChange' }));
+});
+
+it('keeps the head counts through a move within the property and a release', async () => {
+  const { workerIds } = await house(3);
+  const [mover, leaver] = workerIds as [Id, Id];
+  await record('in', [mover, leaver]);
+  const { bedIds } = await company.call(assignmentCalls.release, { workerIds: [leaver] });
+  await company.call(assignmentCalls.assign, { workerId: mover, bedId: bedIds[0]! });
+  expect(await company.call(occupancyCalls.now)).toMatchObject({ in: 1, onLeave: 0, notArrived: 1 });
+  expect(await chart('07-01', '07-01')).toEqual(['1/3']);
 });
 
 it('changes the revision for a back-dated event, and pages through events of one instant', async () => {

@@ -32,7 +32,7 @@ export function FaultCard({
       needsAction={fault.overdue}
     >
       {fault.description ? (
-        <Text variant="detail" lines={1}>
+        <Text variant="detail" lines={2}>
           {isolateName(fault.description)}
         </Text>
       ) : null}

@@ -9,23 +9,29 @@ export interface Ticks {
   toggle: (id: Id) => void;
   /** Starts afresh with everyone ticked, or no one. */
   reset: (everyone: boolean) => void;
+  /** After the action. No-shows stay unticked, so that the next bus does not check them in. */
+  settle: () => void;
 }
 
 /**
  * Either everyone who is listed but for the no-shows, or only those picked one by one. Both kinds
- * of exception are kept from one search to the next.
+ * of exception are kept from one search or crew to the next.
  */
 export function useTicks(listedIds: Id[] | undefined, startsWithEveryone: boolean): Ticks {
   const [isEveryone, setIsEveryone] = useState(startsWithEveryone);
   const exceptions = useSelection();
   const has = (id: Id): boolean => exceptions.has(id) !== isEveryone;
+  const reset = (everyone: boolean): void => {
+    setIsEveryone(everyone);
+    exceptions.clear();
+  };
   return {
     ids: isEveryone ? (listedIds ?? []).filter(has) : exceptions.ids,
     has,
     toggle: exceptions.toggle,
-    reset: (everyone) => {
-      setIsEveryone(everyone);
-      exceptions.clear();
+    reset,
+    settle() {
+      if (!isEveryone || !startsWithEveryone) reset(false);
     },
   };
 }

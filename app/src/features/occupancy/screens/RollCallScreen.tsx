@@ -33,7 +33,7 @@ export function RollCallScreen({ route: { params } }: ScreenProps<'RollCall'>): 
   const isAnyTicked = ticks.ids.length > 0;
 
   function changeFilter(next: RollFilter): void {
-    if (next.status !== status || next.crews !== filter.crews) ticks.reset(startsTicked(next));
+    if (next.status !== status) ticks.reset(startsTicked(next));
     setFilter(next);
   }
 
@@ -52,7 +52,7 @@ export function RollCallScreen({ route: { params } }: ScreenProps<'RollCall'>): 
           <RecordButton
             type={status === 'in' ? 'out' : 'in'}
             workerIds={ticks.ids}
-            onDone={() => ticks.reset(false)}
+            onDone={ticks.settle}
           />
         )
       }
@@ -64,7 +64,7 @@ export function RollCallScreen({ route: { params } }: ScreenProps<'RollCall'>): 
             ? { icon: 'search', title: t('common.noMatches'), hint: t('occupancy.otherListsHint') }
             : {
                 icon: 'checkmark-done',
-                title: t(`occupancy.nobody.${status}`),
+                title: t(hasBeds && filter.crews.length > 0 ? 'occupancy.nobody.inCrews' : `occupancy.nobody.${status}`),
                 hint: t('occupancy.otherListsHint'),
                 action: status === 'notArrived' ? showBeds : undefined,
               }
