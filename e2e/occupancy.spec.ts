@@ -148,4 +148,3 @@ test("the tracker's idle poll is under 1 KB, and a busload does not move the rea
   const [newest] = (await company.call(occupancyCalls.listEvents, { limit: 1 })).items;
   await expect(app.text(newest!.workerName)).toBeInViewport();
 });
-

@@ -24,7 +24,7 @@ export async function heightOnScreen(row: Locator): Promise<number | undefined> 
 /** Scrolls the list in front down, and waits until `row` has come to rest in the upper half. */
 export async function scrollTo(page: Page, row: Locator): Promise<number> {
   await page.mouse.move(195, 500);
-  for (let height = Infinity; ; ) {
+  for (let height = Infinity; ;) {
     await page.evaluate(() => new Promise((done) => requestAnimationFrame(done)));
     const before = height;
     height = ((await row.count()) && (await heightOnScreen(row))) || Infinity;

@@ -124,7 +124,7 @@ describe('jobs', () => {
       return items.filter(({ kind }) => kind === 'roomJobOverdue').length;
     });
     expect(await Promise.all(told)).toEqual([1, 1, 0]);
-    const sent = (await server.outbox()).filter(({ text }) => text.startsWith('Overdue'));
+    const sent = (await server.outbox()).filter(({ text }) => text.startsWith('تأخر إصلاح'));
     expect(sent).toHaveLength(2);
 
     await lead.call(jobCalls.resolve, { jobIds: [first.items[0]!.id], note: 'Gas refilled' });

@@ -153,7 +153,11 @@ it('keeps the head counts through a move within the property and a release', asy
   await record('in', [mover, leaver]);
   const { bedIds } = await company.call(assignmentCalls.release, { workerIds: [leaver] });
   await company.call(assignmentCalls.assign, { workerId: mover, bedId: bedIds[0]! });
-  expect(await company.call(occupancyCalls.now)).toMatchObject({ in: 1, onLeave: 0, notArrived: 1 });
+  expect(await company.call(occupancyCalls.now)).toMatchObject({
+    in: 1,
+    onLeave: 0,
+    notArrived: 1,
+  });
   expect(await chart('07-01', '07-01')).toEqual(['1/3']);
 });
 

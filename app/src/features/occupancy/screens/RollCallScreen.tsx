@@ -64,7 +64,11 @@ export function RollCallScreen({ route: { params } }: ScreenProps<'RollCall'>): 
             ? { icon: 'search', title: t('common.noMatches'), hint: t('occupancy.otherListsHint') }
             : {
                 icon: 'checkmark-done',
-                title: t(hasBeds && filter.crews.length > 0 ? 'occupancy.nobody.inCrews' : `occupancy.nobody.${status}`),
+                title: t(
+                  hasBeds && filter.crews.length > 0
+                    ? 'occupancy.nobody.inCrews'
+                    : `occupancy.nobody.${status}`,
+                ),
                 hint: t('occupancy.otherListsHint'),
                 action: status === 'notArrived' ? showBeds : undefined,
               }
