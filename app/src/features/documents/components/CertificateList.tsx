@@ -12,6 +12,8 @@ import { useCertificateIds, useCertificates, useCertificatesPdf } from '../api';
 import { CertificateFacts, placeFacts } from './CertificateFacts';
 import { FileButtons } from './FileButtons';
 
+const EMPTY_HINTS = { valid: 'documents.notIssuedHint', revoked: 'documents.revokedHint' } as const;
+
 export function PrintBar({ selection: { ids, clear } }: { selection: Selection }): ReactElement {
   const pdf = useCertificatesPdf();
   return (
@@ -47,7 +49,7 @@ export function CertificateList({ filter, selection }: CertificateListProps): Re
         empty={{
           icon: 'ribbon',
           title: t('documents.noCertificates'),
-          hint: t(filter.search ? 'common.noMatchesHint' : 'documents.notIssuedHint'),
+          hint: t(filter.search ? 'common.noMatchesHint' : EMPTY_HINTS[filter.status]),
         }}
         header={list.items.length > 1 && <SelectAll {...{ matchingIds, filter, selection }} />}
         renderItem={(certificate) => (

@@ -31,7 +31,7 @@ export function PhotoStrip({ photoIds, renderCorner }: PhotoStripProps): ReactEl
 
 const styles = StyleSheet.create({
   strip: { gap: space.sm, flexGrow: 1 },
-  frame: { width: 304, flexGrow: 1 },
-  photo: { height: 190, borderRadius: radius.card },
+  frame: { width: 272, flexGrow: 1 },
+  photo: { height: 180, borderRadius: radius.card },
   corner: { position: 'absolute', top: space.sm, end: space.sm },
 });

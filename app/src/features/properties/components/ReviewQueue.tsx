@@ -12,7 +12,7 @@ export const nothingWaiting: EmptyStateProps = {
 };
 
 export function useWaitingReviewCount(): number | undefined {
-  return useProperties({ queue: 'review' }).data?.queues.review;
+  return useProperties({ queue: 'review' }, { pollSeconds: 30 }).data?.queues.review;
 }
 
 /** Leads to the properties whose licence has expired or soon will. */
