@@ -1,5 +1,6 @@
-import { execFileSync } from 'node:child_process';
+import fs from 'node:fs/promises';
 import type { FileChooser } from '@playwright/test';
+import { textOfPdf } from '../../server/src/testing/downloads';
 import type { App } from './app';
 
 /** Taps the control that opens the system's picker, and chooses files there. */
@@ -17,5 +18,5 @@ export async function chooseFiles(
 export async function savedPdfText(app: App, control: string): Promise<string> {
   const download = app.page.waitForEvent('download');
   await app.tap(control);
-  return execFileSync('pdftotext', [await (await download).path(), '-'], { encoding: 'utf8' });
+  return textOfPdf(await fs.readFile(await (await download).path()));
 }

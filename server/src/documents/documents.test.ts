@@ -1,6 +1,7 @@
 import { assignmentCalls, certificateCalls, contractCalls, documentCalls } from '@housing/domain';
 import { describe, expect, test } from 'vitest';
 import { newCompany, newStaff } from '../testing/accounts';
+import { textOfPdf } from '../testing/downloads';
 import { housedCrew } from '../testing/housing';
 import { signInWorker } from '../testing/invites';
 import { liveProperty } from '../testing/properties';
@@ -53,6 +54,8 @@ describe('certificates', { timeout: 60_000 }, () => {
     const { company, staff, first } = await certifiedCrew(1);
     const worker = await signInWorker(server, company, first.workerId);
     expect((await worker.call(showMine)).certificate).toMatchObject(first);
+    const printed = async () => textOfPdf(await company.call(pdf, { id: first.id }));
+    expect(await printed()).not.toContain('REVOKED');
     const other = await housedCrew(server, company, 1);
     await company.call(assignmentCalls.release, { workerIds: other.workerIds });
     await company.call(assignmentCalls.move, {
@@ -60,6 +63,7 @@ describe('certificates', { timeout: 60_000 }, () => {
       propertyId: other.propertyId,
     });
     expect(await worker.call(showMine)).toEqual({ certificate: null });
+    expect(await printed()).toContain('REVOKED');
     expect(await staff.call(listNeedingIds)).toEqual({ ids: [first.workerId] });
   });
 
