@@ -17,6 +17,9 @@ const DAILY_PER_PAIR: Limit = { name: 'daily codes per pair', max: 8, minutes: D
 /** More than one client may ask for, so that a single stranger cannot lock the address's owner out. */
 const DAILY_PER_ADDRESS: Limit = { name: 'daily codes per address', max: 15, minutes: DAY_MINUTES };
 
+/** Or else one stranger could spoil every code that an address is sent, by using up its tries. */
+const TRIES_PER_PAIR: Limit = { name: 'daily tries per pair', max: 25, minutes: DAY_MINUTES };
+
 async function countRequest(context: PublicContext, address: string): Promise<void> {
   const client = context.clientAddress;
   await spend(context, DAILY_PER_CLIENT, client);
@@ -60,6 +63,7 @@ export async function verifyCode(
 ): Promise<Session> {
   const address = addressText(input);
   // Counted before the transaction, so that a wrong try stays counted.
+  await spend(outer, TRIES_PER_PAIR, `${outer.clientAddress} ${address}`);
   const attempt = await outer.db
     .updateTable('signInCodes')
     .set((eb) => ({ tries: eb('tries', '+', 1) }))

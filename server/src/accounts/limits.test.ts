@@ -43,6 +43,15 @@ describe('one-time codes', () => {
     expect(await askFrom(HOME)).toBe(5);
   });
 
+  it('cannot be spoiled by a stranger who keeps guessing', async () => {
+    const guess = () => from(ELSEWHERE, accountCalls.verifyCode, { phone, code: '000000' });
+    expect(await allowed(guess)).toBe(25);
+    await from(HOME, requestCode, { phone });
+    for (let n = 0; n < 5; n++) await guess();
+    const [code] = /\d{6}/.exec((await server.outbox())[0]!.text)!;
+    expect(await from(HOME, accountCalls.verifyCode, { phone, code })).toBe(200);
+  });
+
   it('are given to a client 60 times an hour and 200 a day, a whole IPv6 /64 being one', async () => {
     const counts = [];
     for (const hour of [10, 11, 12, 13]) {
