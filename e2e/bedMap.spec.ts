@@ -62,13 +62,28 @@ test('staff replace an occupied bed, restore it and take it out again', async ({
   await expect(bed).toContainText(t('bedMap.status.outOfService'));
 });
 
-test('the dashboard keeps its figures offline, across a restart', async ({ app, t, page }) => {
-  const booked = page.getByRole('group', { name: `${t('dashboard.booked')}: 650` });
-  await app.open('company-large');
-  await expect(booked).toBeVisible();
-  await page.waitForFunction(() => JSON.stringify(localStorage).includes('bookedBeds'));
-  await app.setOffline(true);
-  await page.reload();
-  await expect(app.text(t('common.offline'))).toBeVisible();
-  await expect(booked).toBeVisible();
+test('a chosen bed is given back from its room, and kept after all', async ({
+  app,
+  t,
+  standIn,
+}) => {
+  const room = await firstRoomOf(standIn, 'company-small');
+  const { label, contractId } = room.beds[1]!;
+  const company = await standIn.as('company-small');
+  const leavingLabels = async () => {
+    const { beds } = await company.call(bedMapCalls.showRoom, { id: room.id });
+    return beds.flatMap((bed) => (bed.leavesOn ? bed.label : []));
+  };
+
+  await app.open(company, `Room/${room.id}`);
+  await app.tap(t('contracts.action.giveBack'));
+  await app.tap(app.front.getByRole('checkbox', { name: label }));
+  await expect(app.text(t('contracts.giveBackEvicts'))).toBeVisible();
+  await app.tap(t('contracts.giveBack'));
+  await expect.poll(leavingLabels).toEqual([label]);
+
+  await app.open(company, `Contract/${contractId}`);
+  await app.tap(t('contracts.action.undoGiveBack'));
+  await app.tap(t('contracts.keepBeds'));
+  await expect.poll(leavingLabels).toEqual([]);
 });

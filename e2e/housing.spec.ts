@@ -1,4 +1,4 @@
-import { assignmentCalls, type WorkerRow, workerCalls } from '@housing/domain';
+import { assignmentCalls, translate, type WorkerRow, workerCalls } from '@housing/domain';
 import { expect, test } from './support';
 
 test.use({ standInSettings: { now: '2027-07-15T06:00:00.000Z' } });
@@ -57,6 +57,59 @@ test('releasing a crew of 40 and giving back its beds takes at most 10 taps', as
   // Beds that are being given back do not count as free to fill.
   expect((await call(assignmentCalls.vacancies, {})).items).toEqual(before);
   expect(app.taps).toBeLessThanOrEqual(10);
+});
+
+test('two colleagues swap beds, then one is marked as left and brought back', async ({
+  app,
+  t,
+  standIn,
+}) => {
+  const { call } = await standIn.as('company-small');
+  const [one, other] = (await call(workerCalls.list, {})).items as [WorkerRow, WorkerRow];
+  const show = ({ id }: WorkerRow) => call(workerCalls.show, { id });
+
+  await app.open('company-small', `WorkerDetail/${one.id}`);
+  await app.tap(t('housing.moveOrSwap'));
+  await app.tap(t('housing.swapWithColleague'));
+  await expect(app.control(other.name)).toBeVisible();
+  await expect(app.front.getByRole('searchbox')).toHaveCount(0);
+  await app.tap(other.name);
+  await app.tap(t('housing.swap'));
+  await expect(app.page.getByRole('dialog')).toHaveCount(0);
+  expect([(await show(one)).bed, (await show(other)).bed]).toEqual([other.bed, one.bed]);
+
+  await app.tap(t('housing.markLeft'));
+  await expect(app.page.getByRole('dialog')).toContainText(one.name);
+  await app.tap(t('housing.markLeft'));
+  await app.tap(t('contracts.keepBeds'));
+  await app.tap(t('workers.restore'));
+  await expect(app.page.getByRole('dialog')).toBeVisible();
+  await app.tap(t('workers.restore'));
+  await expect(app.control(t('housing.assign'))).toBeVisible();
+  expect(await show(one)).toMatchObject({ status: 'noBed' });
+});
+
+test('moving everyone fills the other property, and says who stayed and why', async ({
+  app,
+  t,
+  standIn,
+}) => {
+  const { call } = await standIn.as('company-large');
+  const [target] = (await call(assignmentCalls.vacancies, {})).items;
+  const livingThere = async () => (await call(workerCalls.list, { propertyId: target!.id })).total;
+  const before = await livingThere();
+
+  await app.open('company-large', 'Workers');
+  await app.tap(t('common.selectAll'));
+  await app.tap(t('housing.moreActions'));
+  await app.tap(t('housing.moveToProperty'));
+  await app.tap(target!.name);
+  await app.tap(t('housing.move'));
+
+  const workers = t('common.workers', { count: target!.freeBeds });
+  await expect(app.front).toContainText(t('housing.moved', { workers }));
+  await expect(app.front).toContainText(translate(app.language, 'noBed'));
+  expect(await livingThere()).toBe(before + target!.freeBeds);
 });
 
 test('everyone without a bed gets one after a preview', async ({ app, t, standIn }) => {
