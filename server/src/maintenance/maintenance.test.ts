@@ -184,7 +184,7 @@ describe('who may report and see what', () => {
 
     const [unhoused] = await addWorkers(server, company, 1);
     const newHire = await signInWorker(server, company, unhoused as Id);
-    expect((await newHire.refusal(requestCalls.create, warmRoom)).code).toBe('faultNeedsBed');
+    expect((await newHire.refusal(requestCalls.create, elsewhere)).code).toBe('faultNeedsBed');
   });
 
   test('others see a category and a status at most, and owners no person or text', async () => {

@@ -58,26 +58,34 @@ export async function listRooms(context: Reporter, { id }: { id: Id }): Promise<
   return { items, next: null };
 }
 
-function findRoom(context: Reporter, roomId: Id | null | undefined): Promise<Place | undefined> {
+function findRoom(context: Reporter, roomId?: Id): Promise<Place | undefined> {
   return context.db
     .selectFrom('rooms')
     .select(['propertyId', 'id as roomId'])
     .where(isOpenRoom(context))
-    .$if(Boolean(roomId), (rooms) => rooms.where('id', '=', roomId as Id))
+    .where((eb) => eb.and({ id: roomId }))
     .executeTakeFirst();
 }
 
+function isAt(place: Place, { propertyId, roomId }: NewRequest): boolean {
+  return (
+    (propertyId ?? place.propertyId) === place.propertyId &&
+    (roomId ?? place.roomId) === place.roomId
+  );
+}
+
 /** Where the fault is, if the caller may report one there. */
-export async function placeOf(
-  context: Reporter,
-  { propertyId, roomId }: NewRequest,
-): Promise<Place> {
-  const isWorker = context.caller.role === 'worker';
-  if (isWorker || roomId) {
+export async function placeOf(context: Reporter, request: NewRequest): Promise<Place> {
+  const { propertyId, roomId } = request;
+  if (context.caller.role === 'worker') {
+    const ownRoom = await findRoom(context);
+    if (ownRoom && isAt(ownRoom, request)) return ownRoom;
+    throw refuse(ownRoom ? 'faultOnlyOwnRoom' : 'faultNeedsBed');
+  }
+  if (roomId) {
     const room = await findRoom(context, roomId);
-    if (room && (!propertyId || room.propertyId === propertyId)) return room;
-    if (!isWorker) throw refuse('faultPlaceNotYours', { field: 'roomId' });
-    throw refuse(roomId || room ? 'faultOnlyOwnRoom' : 'faultNeedsBed');
+    if (room && isAt(room, request)) return room;
+    throw refuse('faultPlaceNotYours', { field: 'roomId' });
   }
   if (!propertyId) throw refuse('required', { field: 'propertyId' });
   await context.db

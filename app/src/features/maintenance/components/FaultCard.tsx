@@ -2,17 +2,14 @@ import { isolateName, type RequestRow } from '@housing/domain';
 import type { ComponentProps, ReactElement } from 'react';
 import { ListCard, Text } from '@/components';
 import { Countdown, type Deadline } from './Countdown';
-import { categoryLooks, faultName, statusPill } from './faultLooks';
+import { categoryLooks, faultName } from './faultLooks';
 
 type Fault = Deadline &
-  Pick<
-    RequestRow,
-    'category' | 'roomLabel' | 'propertyName' | 'status' | 'description' | 'overdue'
-  >;
+  Pick<RequestRow, 'category' | 'roomLabel' | 'propertyName' | 'description' | 'overdue'>;
 
 type CardProps = Pick<
   ComponentProps<typeof ListCard>,
-  'facts' | 'checked' | 'onToggle' | 'onPress' | 'children'
+  'pill' | 'facts' | 'checked' | 'onToggle' | 'onPress' | 'children'
 >;
 
 /** A request or a job, in a list. */
@@ -27,7 +24,6 @@ export function FaultCard({
       {...categoryLooks[fault.category]}
       title={faultName(fault)}
       subtitle={isolateName(fault.propertyName)}
-      pill={statusPill(fault.status)}
       badge={<Countdown dueAt={fault.dueAt} resolvedAt={fault.resolvedAt} />}
       needsAction={fault.overdue}
     >

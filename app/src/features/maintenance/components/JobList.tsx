@@ -37,6 +37,7 @@ export function JobList({ jobs, isFiltered, selection }: JobListProps): ReactEle
         fault={job}
         facts={[
           requestCount > 1 && { icon: 'layers', text: t('jobs.reports', { count: requestCount }) },
+          batch.isStarted && { icon: 'construct', text: t('jobs.only.started'), ink: 'brand' },
           staffName !== null && { icon: 'person-outline', text: staffName },
         ]}
         checked={selection?.has(id)}

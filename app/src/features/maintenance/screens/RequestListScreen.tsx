@@ -8,7 +8,7 @@ import type { ScreenProps } from '@/navigation/params';
 import { POLLED, useRequests } from '../api';
 import { FaultCard } from '../components/FaultCard';
 import { everything, FaultFilterSheet } from '../components/FaultFilterSheet';
-import { noMatches, reportAction } from '../components/faultLooks';
+import { noMatches, reportAction, statusPill } from '../components/faultLooks';
 import { useUnsentCards } from '../components/UnsentCard';
 
 type Status = RequestFilter['status'];
@@ -35,6 +35,7 @@ function renderRequest(request: RequestRow): ReactElement {
   return (
     <FaultCard
       fault={request}
+      pill={statusPill(request.status)}
       facts={[{ icon: 'calendar-outline', text: format.instant(request.createdAt) }]}
       onPress={() => go.to('Request', { id: request.id })}
     />
