@@ -46,8 +46,10 @@ create table contract_beds (
   primary key (contract_id, bed_id),
   foreign key (property_id, bed_id) references beds (property_id, id)
 );
-create unique index one_contract_per_bed on contract_beds (property_id, bed_id)
-  where released_at is null;
+-- Unreleased rows collide on their nulls. Being whole, it also serves the foreign key to beds.
+create unique index one_contract_per_bed on contract_beds
+  (property_id, released_at, bed_id, (case when released_at is not null then contract_id end))
+  nulls not distinct;
 create index contract_beds_given_back on contract_beds (contract_id) where leaves_on is not null;
 create index contract_beds_leaving on contract_beds (leaves_on)
   where leaves_on is not null and released_at is null;
