@@ -30,7 +30,7 @@ export async function checkpoint(server: TestServer): Promise<Rewind> {
   );
   const read = async (): Promise<Rows> => {
     await server.outbox();
-    return (await pool.query(`select ${contents.join()}`)).rows[0];
+    return (await pool.query({ name: 'everything', text: `select ${contents.join()}` })).rows[0];
   };
   const saved = await read();
   const { resets } = (await pool.query(SEQUENCES)).rows[0];
