@@ -43,7 +43,7 @@ const deeperScreens: Partial<Record<SampleAccount, (account: Account) => Promise
     Room: await first(
       call(bedMapCalls.listRooms, await first(call(bedMapCalls.listProperties, {}))),
     ),
-    RollCall: { site: (await call(occupancyCalls.listSites, {})).sites[0]!, status: 'in' },
+    RollCall: { site: (await call(occupancyCalls.listSites, {})).items[0]!, status: 'in' },
     FaultFigures: undefined,
   }),
   owner: async ({ call }) => ({

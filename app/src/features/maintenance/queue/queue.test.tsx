@@ -1,4 +1,4 @@
-import { accountCalls, assignmentCalls, requestCalls } from '@housing/domain';
+import { accountCalls, assignmentCalls, requestCalls, translate } from '@housing/domain';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { screen, waitFor } from '@testing-library/react-native';
 import { Directory, Paths } from 'expo-file-system';
@@ -121,7 +121,7 @@ test('a refused request stays as not sent, with its text and the reason, until i
   setConnected(true);
   await screen.findByText(t('newRequest.notSent'));
   expect(screen.getByText(FAULT)).toBeOnTheScreen();
-  expect(screen.getByText(/once your company has given you a bed/)).toBeOnTheScreen();
+  expect(screen.getByText(translate('en', 'faultOnlyOwnRoom'))).toBeOnTheScreen();
 
   await tap(t('common.discard'));
   await waitFor(() => expect(shelved()).toEqual([]));
