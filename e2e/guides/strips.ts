@@ -45,10 +45,7 @@ export const strips: Record<string, Shot[]> = {
       act: (app) => app.field(app.t('contracts.bedCount')).fill('8'),
     }),
     manager('FillBeds'),
-    manager(
-      async ({ call }) =>
-        `Contract/${await firstOf(call(contractCalls.list, { group: 'current' }))}`,
-    ),
+    manager(async ({ call }) => `Contract/${await firstOf(call(contractCalls.list, {}))}`),
   ],
   'guides/company-running.webp': [
     manager('Dashboard'),
@@ -72,7 +69,7 @@ export const strips: Record<string, Shot[]> = {
     staff('Console'),
     staff('CheckInDesk', {
       act: async (app, { call }) => {
-        const { sites } = await call(occupancyCalls.listSites, {});
+        const { items: sites } = await call(occupancyCalls.listSites, {});
         const expected = Math.max(...sites.map(({ notArrived }) => notArrived));
         await app.tap(app.t('occupancy.expected', { number: expected }));
       },
