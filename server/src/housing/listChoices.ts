@@ -19,6 +19,7 @@ import { notFound } from '../platform/refusal';
 import { isNamed } from '../workers/matchingWorkers';
 import { assignedBedsOf, bedsOf, isEmptyIn } from './bedSets';
 import { bookedBeds } from './bookedBeds';
+import { fillableBedsOf, tallyContracts } from './contractTallies';
 import { type Assigner, companyOf, findLodgers, type Lodger } from './lodgers';
 
 const placeSchema = z.tuple([z.boolean(), idSchema]);
@@ -28,13 +29,9 @@ const occupant = sql<BedChoice['occupant']>`(
   from workers where workers.id = occupant_id
 )`;
 
-function activeContracts(companyId: Id): IdSet {
-  return sql`select id from contracts where company_id = ${companyId} and is_active`;
-}
-
 /** Those for the worker's gender. Whoever has a bed tonight is offered none that starts later. */
 function contractsFor({ gender, bed }: Lodger, companyId: Id, today: Day): IdSet {
-  return sql`${activeContracts(companyId)}
+  return sql`select id from contracts where company_id = ${companyId} and is_active
     and (select gender_designation from properties where id = property_id) = ${gender}
     and ${bed && bed.startDate <= today ? sql`start_date <= ${today}` : sql`true`}`;
 }
@@ -86,20 +83,14 @@ export async function listBedChoices(
   return toPage(beds, input, (bed) => [bed.isElsewhere, bed.id]);
 }
 
-/** Beds that are being given back are not filled. */
-export async function listVacancies({
-  db,
-  caller,
-}: Context<'company'>): Promise<CallReply<typeof assignmentCalls.vacancies>> {
-  const contracts = activeContracts(caller.companyId);
-  const { rows } = await sql<CallReply<typeof assignmentCalls.vacancies>['items'][number]>`
-    select id, name, gender_designation as gender, vacant.free_beds
-    from properties join (
-      select property_id, count(*)::int as free_beds from contract_beds
-      where contract_id = any(array(${contracts})) and released_at is null
-        and leaves_on is null and ${isEmptyIn(contracts)}
-      group by property_id
-    ) vacant on property_id = id
-    order by id`.execute(db);
-  return { items: rows, next: null };
+type Vacancies = CallReply<typeof assignmentCalls.vacancies>;
+
+export async function listVacancies(manager: Context<'company'>): Promise<Vacancies> {
+  const properties = new Map<Id, Vacancies['items'][number]>();
+  for (const contract of await tallyContracts(manager)) {
+    const { propertyId: id, propertyName: name, gender } = contract;
+    const freeBeds = (properties.get(id)?.freeBeds ?? 0) + fillableBedsOf(contract);
+    if (freeBeds > 0) properties.set(id, { id, name, gender, freeBeds });
+  }
+  return { items: [...properties.values()], next: null };
 }

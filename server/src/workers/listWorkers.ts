@@ -15,12 +15,7 @@ import type { Context } from '../platform/context';
 import { countWhere } from '../platform/database/expressions';
 import { readCursor, toPage } from '../platform/database/paging';
 import { matchingWorkers } from './matchingWorkers';
-import {
-  companyInScope,
-  isOpenAssignmentOf,
-  statusOfAssignment,
-  workerColumns,
-} from './workerQueries';
+import { companyInScope, statusOfAssignment, workerColumns } from './workerQueries';
 
 type Viewer = Context<'company' | 'staff'>;
 
@@ -81,11 +76,12 @@ export async function countWorkers(
     .groupBy(['crew', 'left'])
     .execute();
   const housed = await db
-    .selectFrom('assignments')
-    .select(['propertyId', statusOfAssignment.as('status'), countWhere().as('count')])
+    .selectFrom('headCounts')
+    .innerJoin('contracts', 'contracts.id', 'contractId')
+    .select(['propertyId', statusOfAssignment.as('status'), 'people as count'])
     .select(sql<string>`(select name from properties where id = property_id)`.as('name'))
-    .where(isOpenAssignmentOf(companyId))
-    .groupBy(['propertyId', 'presence'])
+    .where('companyId', '=', companyId)
+    .where('people', '>', 0)
     .execute();
 
   const current = crews.filter(({ left }) => !left);

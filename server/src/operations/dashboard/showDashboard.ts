@@ -6,9 +6,9 @@ import {
   type Dashboard,
 } from '@housing/domain';
 import { sql } from 'kysely';
+import { fillableBedsOf, tallyContracts, type ContractTally } from '../../housing/contractTallies';
 import type { Context } from '../../platform/context';
 import { countWhere } from '../../platform/database/expressions';
-import { tallyContracts, type ContractTally } from './contractTallies';
 
 const isHeld = ({ status }: ContractTally): boolean => status === 'requested';
 
@@ -32,8 +32,8 @@ function bedFigures(contracts: ContractTally[]): BedFigures {
 }
 
 function idleLineOf(contract: ContractTally): Dashboard['idleContracts'] {
-  const { id, propertyName, status, beds, assigned, emptyLeavingBeds } = contract;
-  const bedCount = beds - assigned - emptyLeavingBeds;
+  const { id, propertyName, status } = contract;
+  const bedCount = fillableBedsOf(contract);
   if (status !== 'active' || bedCount === 0) return [];
   return [{ id, propertyName, bedCount, monthlyHalalas: monthlyTotalOf(contract, bedCount) }];
 }

@@ -1,6 +1,6 @@
-import type { City, Day, Id } from '@housing/domain';
+import type { City, Day, Gender, Id } from '@housing/domain';
 import { sql } from 'kysely';
-import type { Context } from '../../platform/context';
+import type { Context } from '../platform/context';
 
 export interface ContractTally {
   id: Id;
@@ -10,6 +10,7 @@ export interface ContractTally {
   propertyId: Id;
   propertyName: string;
   city: City;
+  gender: Gender;
   /** Of the period that is running, or of the first one before the start. */
   perBedHalalas: number;
   beds: number;
@@ -19,11 +20,12 @@ export interface ContractTally {
   expected: number;
 }
 
-/** One row for each of the company's held or active contracts, each counted through its index. */
+/** One row for each of the company's held or active contracts. */
 export async function tallyContracts(context: Context<'company'>): Promise<ContractTally[]> {
   const { rows } = await sql<ContractTally>`
     select contracts.id, contracts.status, start_date, last_day, property_id,
-      properties.name as property_name, properties.city, taken.*, housed.*,
+      properties.name as property_name, properties.city, gender_designation as gender,
+      contracts.bed_count as beds, leaving.*, housed.*,
       (
         select per_bed_halalas from contract_periods period
         where contract_id = contracts.id
@@ -33,21 +35,29 @@ export async function tallyContracts(context: Context<'company'>): Promise<Contr
     from contracts
     join properties on properties.id = property_id
     cross join lateral (
-      select count(*)::int as beds,
-        (count(*) filter (where leaves_on is not null and (
-          select id from assignments where bed_id = contract_beds.bed_id and ended_at is null
-        ) is null))::int as empty_leaving_beds
-      from contract_beds where contract_id = contracts.id and released_at is null
-    ) taken
+      select count(*)::int as empty_leaving_beds from contract_beds
+      where contract_id = contracts.id and leaves_on is not null and released_at is null
+        and (select id from assignments where bed_id = contract_beds.bed_id and ended_at is null) is null
+    ) leaving
     cross join lateral (
-      select count(*)::int as assigned,
-        (count(*) filter (where presence = 'in'))::int as occupied,
-        (count(*) filter (where presence = 'expected'))::int as expected
-      from assignments where contract_id = contracts.id and ended_at is null
+      select coalesce(sum(people), 0)::int as assigned,
+        coalesce(sum(people) filter (where presence = 'in'), 0)::int as occupied,
+        coalesce(sum(people) filter (where presence = 'expected'), 0)::int as expected
+      from head_counts where contract_id = contracts.id
     ) housed
     where company_id = ${context.caller.companyId}
       and (is_active or contracts.status = 'requested')
     order by last_day, contracts.id
   `.execute(context.db);
   return rows;
+}
+
+/** Beds that are being given back are not filled. */
+export function fillableBedsOf({
+  status,
+  beds,
+  assigned,
+  emptyLeavingBeds,
+}: ContractTally): number {
+  return status === 'requested' ? 0 : beds - assigned - emptyLeavingBeds;
 }
