@@ -1,7 +1,7 @@
 import { faultCategorySchema, type FaultCategory, type FaultRoom } from '@housing/domain';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
-import { Column, Grid, IconTile, StatusPill, Tappable, Text } from '@/components';
+import { Column, Fact, Grid, IconTile, Tappable, Text } from '@/components';
 import { t } from '@/i18n';
 import { colors, radius, space } from '@/theme';
 import { categoryLooks } from './faultLooks';
@@ -30,7 +30,7 @@ export function CategoryTiles({ value, reported, onChange }: CategoryTilesProps)
               {t(`maintenance.category.${category}`)}
             </Text>
             {reported.some((fault) => fault.category === category) && (
-              <StatusPill label={t('newRequest.reported')} icon="flag" tone="caution" />
+              <Fact icon="flag" ink="caution" text={t('newRequest.reported')} />
             )}
           </Tappable>
         ))}

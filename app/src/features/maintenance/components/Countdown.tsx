@@ -17,7 +17,9 @@ function minutesLeft(dueAt: Instant, now: Instant): number {
 }
 
 function overdueBy(hours: number): string {
-  return hours > 0 ? t('maintenance.overdueBy', { hours }) : t('maintenance.status.overdue');
+  if (hours === 0) return t('maintenance.status.overdue');
+  if (hours < 48) return t('maintenance.overdueHours', { hours });
+  return t('maintenance.overdueDays', { count: Math.floor(hours / 24) });
 }
 
 function describe({ dueAt, resolvedAt }: Deadline, now: Instant): PillProps {

@@ -4,6 +4,7 @@ import { EmptyState, PickerField, QueryView, Screen } from '@/components';
 import { useWorkerHome } from '@/features/invites/api';
 import { useUser } from '@/hooks';
 import { t } from '@/i18n';
+import { go } from '@/navigation/go';
 import type { ScreenProps } from '@/navigation/params';
 import type { Query } from '@/store';
 import { useFaultPlaces, useFaultRooms } from '../api';
@@ -15,6 +16,8 @@ import { useDraft, type Place } from '../hooks/useDraft';
 const UNCHOSEN = '';
 
 function NoPlace({ query }: { query: Query<unknown> }): ReactElement {
+  const browse = { label: t('menu.Browse'), onPress: () => go.replace('Browse') };
+  const action = useUser().role === 'company' ? browse : undefined;
   return (
     <Screen title={t('maintenance.report')}>
       <QueryView query={query}>
@@ -23,6 +26,7 @@ function NoPlace({ query }: { query: Query<unknown> }): ReactElement {
             icon="bed"
             title={t('newRequest.noPlaceTitle')}
             hint={t('newRequest.noPlaceHint')}
+            action={action}
           />
         )}
       </QueryView>
