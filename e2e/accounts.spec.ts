@@ -1,4 +1,4 @@
-import { accountCalls, translate } from '@housing/domain';
+import { accountCalls, propertyCalls, translate } from '@housing/domain';
 import { expect, test } from './support';
 import { registerCompany, signInByEmail } from './support/signUp';
 
@@ -192,4 +192,36 @@ test('a screen that cannot be drawn gives way to a page that leads back', async 
   await expect(app.text(t('common.crashTitle'))).toBeVisible();
   await app.tap(t('common.retry'));
   await expect(app.control(t('maintenance.report'))).toBeVisible();
+});
+
+test('a new notice raises an alert, until alerts are turned off', async ({
+  app,
+  t,
+  standIn,
+  language,
+  page,
+}) => {
+  const [owner, staff] = [await standIn.as('owner'), await standIn.as('staff')];
+  const { id, name } = (await staff.call(propertyCalls.list, { queue: 'review' })).items[0]!;
+  const alert = app.text(translate(language, 'propertyRejected', { property: name }));
+  await page.clock.install();
+  const firstPoll = page.waitForResponse(/notices\?limit=5/);
+  await app.open(owner, 'Profile');
+  await (await firstPoll).finished();
+  await staff.call(propertyCalls.reject, { id, reason: 'The photos are too dark.' });
+  await expect(async () => {
+    await page.clock.fastForward(31_000);
+    await expect(alert).toBeVisible({ timeout: 3000 });
+  }).toPass();
+
+  const alerts = app.control(t('accounts.pushEnabled'));
+  await app.tap(alerts);
+  await expect(alerts).toBeEnabled();
+  await expect(alerts).not.toBeChecked();
+  const polls: string[] = [];
+  page.on('request', (request) => request.url().includes('after=') && polls.push(request.url()));
+  await page.clock.fastForward(31_000);
+  await app.goTo('Notices');
+  await expect(alert).toBeVisible();
+  expect(polls).toEqual([]);
 });
