@@ -23,6 +23,55 @@ test('an address that is not for this user leads home', async ({ app, t, page })
   await expect(page.getByRole('tab', { name: t('menu.More') })).toBeVisible();
 });
 
+test('a reloaded screen before sign-in still leads back', async ({ app, t }) => {
+  await app.open(undefined, 'InviteCode');
+  await app.tap(t('common.back'));
+  await expect(app.control(t('accounts.sendCode'))).toBeVisible();
+});
+
+test('a sheet holds the keyboard focus, and gives it back', async ({ app, t, page }) => {
+  await app.open('company-new', 'Colleagues');
+  const opener = page.getByRole('button', { name: t('accounts.invite'), exact: true });
+  await opener.press('Enter');
+  const sheet = page.getByRole('dialog');
+  const byEmail = sheet.getByRole('radio', { name: t('accounts.byEmail') });
+  await byEmail.press('Space');
+  await expect(byEmail).toBeChecked();
+  for (let presses = 0; presses < 10; presses++) {
+    await page.keyboard.press('Tab');
+    await expect(sheet.locator(':focus')).toHaveCount(1);
+  }
+  await page.keyboard.press('Escape');
+  await expect(opener).toBeFocused();
+});
+
+test('the browser’s back leaves no sheet behind, and asks before losing a form', async ({
+  app,
+  t,
+  page,
+}) => {
+  await app.open('company-large');
+  await app.goTo('Workers');
+  await app.tap(t('menu.More'));
+  await page.goBack();
+  await expect(app.title(t('menu.Dashboard'))).toBeVisible();
+  await expect(page.getByRole('dialog')).toHaveCount(0);
+
+  await app.goTo('Maintenance');
+  await app.tap(t('common.filters'));
+  await page.goBack();
+  await expect(app.title(t('menu.Dashboard'))).toBeVisible();
+  await expect(page.getByRole('dialog')).toHaveCount(0);
+
+  await app.goTo('Workers');
+  await app.tap(t('workers.add'));
+  await app.field(t('workers.field.name')).fill('Omar');
+  await page.goBack();
+  await app.tap(t('common.keepEditing'));
+  await expect(app.field(t('workers.field.name'))).toHaveValue('Omar');
+  await expect(page).toHaveURL(/AddWorker$/);
+});
+
 test('a sheet rests on the bottom edge, and closes by Escape, the backdrop or a drag', async ({
   app,
   t,

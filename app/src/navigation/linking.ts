@@ -4,8 +4,11 @@ import {
   type ParamListBase,
 } from '@react-navigation/native';
 import { Platform } from 'react-native';
+import type { ScreenName } from './params';
 
 const BASE = process.env.EXPO_BASE_URL ?? '';
+/** Where Back leads before there are tabs. */
+const FIRST_SCREENS: ScreenName[] = ['Welcome', 'RoleChoice'];
 const ADDRESS = /^\/(\w+)(?:\/(\d+))?$/;
 
 /**
@@ -26,6 +29,7 @@ export const linking: LinkingOptions<ParamListBase> = {
     if (!name || name === 'Tabs') return undefined;
     // Each navigator drops the names it lacks, which leaves the screen as a tab or on the stack.
     const route = { name, params: id ? { id } : undefined };
-    return { routes: [{ name: 'Tabs', state: { routes: [route] } }, route] };
+    const homes = FIRST_SCREENS.filter((home) => home !== name).map((home) => ({ name: home }));
+    return { routes: [...homes, { name: 'Tabs', state: { routes: [route] } }, route] };
   },
 };
