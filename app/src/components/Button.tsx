@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
+import { useIsCramped } from '@/hooks';
 import { colors, inks, radius, shadows, sizes, space, tones, type Ink } from '@/theme';
 import { Icon, type IconName } from './Icon';
 import { Column } from './Layout';
@@ -46,6 +47,7 @@ export function Button({
   spokenLabel = label,
 }: ButtonProps): ReactElement {
   const { fill, edge, ink } = looks[kind];
+  const isCramped = useIsCramped();
   const isBlocked = disabled || Boolean(blockedBecause);
   return (
     <Column gap="sm" grow={grow}>
@@ -62,7 +64,7 @@ export function Button({
         ]}
       >
         <View style={[styles.content, busy && styles.unseen]}>
-          {icon && <Icon name={icon} size={18} ink={ink} />}
+          {icon && !isCramped && <Icon name={icon} size={18} ink={ink} />}
           <Text variant={small ? 'label' : 'strong'} ink={ink} align="center">
             {label}
           </Text>
@@ -141,6 +143,7 @@ export function AddButton({
 
 const styles = StyleSheet.create({
   button: {
+    flexGrow: 1,
     justifyContent: 'center',
     borderRadius: radius.control,
     borderWidth: 1,

@@ -134,6 +134,7 @@ const styles = StyleSheet.create({
   },
   chosen: { backgroundColor: colors.brand, borderColor: colors.brand },
   count: {
+    flexShrink: 0,
     paddingHorizontal: 6,
     borderRadius: 9,
     overflow: 'hidden',

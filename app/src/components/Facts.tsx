@@ -6,8 +6,10 @@ import {
   type ReactNode,
 } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useIsCramped } from '@/hooks';
 import { format } from '@/i18n';
 import { space, type Ink } from '@/theme';
+import { Grid } from './Grid';
 import { Icon, type IconName } from './Icon';
 import { Column, Divider, Row } from './Layout';
 import { Text } from './Text';
@@ -54,7 +56,7 @@ interface FactRowProps {
 export function FactRow({ label, value, icon, total }: FactRowProps): ReactElement {
   const isText = typeof value === 'string' || typeof value === 'number';
   return (
-    <Row justify="space-between" gap="md" style={styles.row}>
+    <Row justify="space-between" gap="md" wrap={useIsCramped()} style={styles.row}>
       <Row style={styles.fact}>
         {icon && <Icon name={icon} size={16} ink="third" />}
         <Text variant={total ? 'strong' : 'detail'}>{label}</Text>
@@ -79,18 +81,11 @@ interface Figure {
 /** Each figure is one accessible element, named "label: value". */
 export function Figures({ figures }: { figures: Figure[] }): ReactElement {
   return (
-    <Row align="flex-start">
+    <Grid columns={figures.length} gap="none">
       {figures.map(({ label, value, ink }) => {
         const shown = typeof value === 'number' ? format.number(value) : value;
         return (
-          <Column
-            key={label}
-            gap="none"
-            grow
-            accessible
-            role="group"
-            aria-label={`${label}: ${shown}`}
-          >
+          <Column key={label} gap="none" accessible role="group" aria-label={`${label}: ${shown}`}>
             <Text variant="title" ink={ink} align="center">
               {shown}
             </Text>
@@ -100,11 +95,11 @@ export function Figures({ figures }: { figures: Figure[] }): ReactElement {
           </Column>
         );
       })}
-    </Row>
+    </Grid>
   );
 }
 
 const styles = StyleSheet.create({
   fact: { flexShrink: 1 },
-  row: { paddingVertical: space.sm + 2 },
+  row: { rowGap: 0, paddingVertical: space.sm + 2 },
 });

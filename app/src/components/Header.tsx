@@ -10,6 +10,10 @@ import { Initial, type IconName } from './Icon';
 import { Column, Row } from './Layout';
 import { Text } from './Text';
 
+const BAND_PADDING = 10;
+/** The header never scrolls away, so it must leave room for the body. */
+const LARGEST_TEXT = 1.4;
+
 export interface HeaderAction {
   icon: IconName;
   label: string;
@@ -57,11 +61,18 @@ export function Header({
             />
           )}
           <Column gap="none" grow>
-            <Text variant="title" ink="white" role="heading" aria-level={1} lines={2}>
+            <Text
+              variant="title"
+              ink="white"
+              role="heading"
+              aria-level={1}
+              lines={2}
+              maxFontSizeMultiplier={LARGEST_TEXT}
+            >
               {title}
             </Text>
             {subtitle ? (
-              <Text variant="detail" ink="soft" lines={2}>
+              <Text variant="detail" ink="soft" lines={2} maxFontSizeMultiplier={LARGEST_TEXT}>
                 {subtitle}
               </Text>
             ) : null}
@@ -78,8 +89,6 @@ export function Header({
     </LinearGradient>
   );
 }
-
-const BAND_PADDING = 10;
 
 const styles = StyleSheet.create({
   band: { ...centredColumn, paddingHorizontal: space.lg, paddingVertical: BAND_PADDING },

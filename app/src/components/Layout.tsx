@@ -1,4 +1,4 @@
-import { Children, type ReactElement, type ReactNode } from 'react';
+import { type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View, type ViewProps } from 'react-native';
 import { gapStyles, paddingStyles, stylesFrom, type Space } from '@/theme';
 import { Text } from './Text';
@@ -51,36 +51,6 @@ export function Column({
 
 export function Row({ gap = 'sm', align = 'center', style, ...rest }: StackProps): ReactElement {
   return <Column gap={gap} align={align} style={[styles.row, style]} {...rest} />;
-}
-
-export function inRowsOf<Item>(length: number, items: readonly Item[]): Item[][] {
-  const rowCount = Math.ceil(items.length / length);
-  return Array.from({ length: rowCount }, (_, row) =>
-    items.slice(row * length, (row + 1) * length),
-  );
-}
-
-interface GridProps {
-  columns: number;
-  gap?: Space;
-  children: ReactNode;
-}
-
-/** Cells of equal width, and of equal height within a row. */
-export function Grid({ columns, gap = 'sm', children }: GridProps): ReactElement {
-  return (
-    <Column gap={gap}>
-      {inRowsOf(columns, Children.toArray(children)).map((cells, row) => (
-        <Row key={row} gap={gap} align="stretch">
-          {Array.from({ length: columns }, (_, column) => (
-            <Column key={column} grow>
-              {cells[column]}
-            </Column>
-          ))}
-        </Row>
-      ))}
-    </Column>
-  );
 }
 
 interface SectionProps {

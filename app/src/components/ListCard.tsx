@@ -1,5 +1,6 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useIsCramped } from '@/hooks';
 import { t } from '@/i18n';
 import { colors, space, type Tone } from '@/theme';
 import { Card } from './Card';
@@ -46,6 +47,7 @@ function Tick({ checked }: { checked: boolean }): ReactElement {
 function Summary(props: ListCardProps): ReactElement {
   const { title, subtitle, icon, tone, initial, pill, badge, checked = false } = props;
   const facts = (props.facts ?? []).filter((fact): fact is FactProps => Boolean(fact));
+  const isPillBelow = useIsCramped() && pill !== undefined;
   return (
     <>
       <Row gap="md">
@@ -62,14 +64,15 @@ function Summary(props: ListCardProps): ReactElement {
             </Text>
           ) : null}
         </Column>
-        {pill && (
+        {pill && !isPillBelow && (
           <View style={styles.pill}>
             <StatusPill {...pill} />
           </View>
         )}
       </Row>
-      {(facts.length > 0 || Boolean(badge)) && (
+      {(facts.length > 0 || Boolean(badge) || isPillBelow) && (
         <Row wrap style={styles.facts}>
+          {isPillBelow && <StatusPill {...pill} />}
           {facts.map((fact, index) => (
             <Fact key={index} {...fact} />
           ))}

@@ -1,6 +1,5 @@
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import {
-  cloneElement,
   startTransition,
   useCallback,
   useEffect,
@@ -14,7 +13,8 @@ import { StyleSheet, View } from 'react-native';
 import type { PagedQuery } from '@/store';
 import { centredColumn, sizes, space } from '@/theme';
 import { EmptyState, type EmptyStateProps } from './Feedback';
-import { Column, Grid, inRowsOf } from './Layout';
+import { GridRow, inRowsOf, useFittingColumns } from './Grid';
+import { Column } from './Layout';
 import { PullToRefresh } from './PullToRefresh';
 import { QueryFailure } from './QueryView';
 import { Skeleton } from './Skeleton';
@@ -46,13 +46,14 @@ const NEAR_TOP = 80;
 
 /** Any number of rows, of which only those near the screen are mounted. */
 export function List<Item>(props: ListProps<Item>): ReactElement {
-  const { items, renderItem, keyOf, columns = 1, header, footer, onRefresh, onEndReached } = props;
+  const { items, renderItem, keyOf, header, footer, onRefresh, onEndReached } = props;
   const [isAway, setIsAway] = useState(false);
   const noteScroll = (isNowAway: boolean): void => {
     if (!props.live || isNowAway === isAway) return;
     setIsAway(isNowAway);
     props.onScrolledAway?.(isNowAway);
   };
+  const columns = useFittingColumns(props.columns ?? 1);
   // FlashList's own columns do not mirror on the web.
   const rows = useMemo(() => inRowsOf(columns, items), [columns, items]);
   const list = useRef<FlashListRef<Item[]>>(null);
@@ -65,11 +66,10 @@ export function List<Item>(props: ListProps<Item>): ReactElement {
         {columns === 1 ? (
           renderItem(row[0] as Item, index)
         ) : (
-          <Grid columns={columns}>
-            {row.map((item, cell) =>
-              cloneElement(renderItem(item, index * columns + cell), { key: cell }),
-            )}
-          </Grid>
+          <GridRow
+            columns={columns}
+            cells={row.map((item, cell) => renderItem(item, index * columns + cell))}
+          />
         )}
       </View>
     ),

@@ -38,6 +38,7 @@ const variants = stylesFrom(
       ...type,
       writingDirection: direction,
       flexShrink: 1,
+      maxWidth: '100%',
     }) as const,
 );
 const aligns = stylesFrom(textEdges, (textAlign) => ({ textAlign }));

@@ -13,6 +13,7 @@ export { Input } from './fields/Input';
 export * from './fields/PickerField';
 export * from './fields/SwitchField';
 export * from './fields/TextField';
+export { Grid } from './Grid';
 export * from './Header';
 export * from './Icon';
 export * from './Layout';

@@ -1,7 +1,7 @@
 import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
-import { useState, type ReactElement } from 'react';
+import { useEffect, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Icon, IconTile, Sheet, Tappable, Text, type IconName } from '@/components';
+import { Grid, Icon, IconTile, Sheet, Tappable, Text, type IconName } from '@/components';
 import { t } from '@/i18n';
 import { centredColumn, colors, radius, shadows, space } from '@/theme';
 import { menuIcons, type Menu, type MenuName } from './menus';
@@ -38,6 +38,7 @@ export function TabBar({
   menu,
 }: BottomTabBarProps & { menu: Menu }): ReactElement {
   const [isMoreOpen, setIsMoreOpen] = useState(false);
+  useEffect(() => setIsMoreOpen(false), [state.index]);
   const open = (name: MenuName): void => {
     setIsMoreOpen(false);
     navigation.navigate(name);
@@ -64,7 +65,7 @@ export function TabBar({
         )}
       </View>
       <Sheet open={isMoreOpen} title={t('menu.More')} onClose={() => setIsMoreOpen(false)}>
-        <View style={styles.grid}>
+        <Grid columns={4} gap="xs">
           {menu.more.map((name) => (
             <Tappable key={name} onPress={() => open(name)} style={styles.entry}>
               <IconTile icon={menuIcons[name]} size={52} round />
@@ -73,7 +74,7 @@ export function TabBar({
               </Text>
             </Tappable>
           ))}
-        </View>
+        </Grid>
       </Sheet>
     </View>
   );
@@ -87,7 +88,14 @@ const styles = StyleSheet.create({
     borderTopEndRadius: radius.sheet,
   },
   tabs: { ...centredColumn, flexDirection: 'row', paddingHorizontal: space.xs },
-  tab: { flex: 1, minHeight: 68, alignItems: 'center', justifyContent: 'center', gap: 2 },
-  grid: { flexDirection: 'row', flexWrap: 'wrap', rowGap: space.lg },
-  entry: { width: '25%', alignItems: 'center', gap: space.sm },
+  // A long name takes more of the bar than a short one.
+  tab: {
+    flexGrow: 1,
+    flexShrink: 1,
+    minHeight: 68,
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: 2,
+  },
+  entry: { alignItems: 'center', gap: space.sm, paddingBottom: space.md },
 });

@@ -7,7 +7,7 @@ import { format, language } from '@/i18n';
 import { colors } from '@/theme';
 import { PickerButton } from './PickerButton';
 
-interface DateInputProps {
+export interface DateInputProps {
   label: string;
   /** Empty until a day is chosen. */
   value: Day;
@@ -18,14 +18,7 @@ interface DateInputProps {
 }
 
 /** Android shows its date dialog, and iOS a calendar under the field. */
-export function DateInput({
-  label,
-  value,
-  onChange,
-  min,
-  max,
-  isWrong,
-}: DateInputProps): ReactElement {
+export function DateInput({ value, onChange, min, max, ...box }: DateInputProps): ReactElement {
   const [isOpen, setIsOpen] = useState(false);
   const today = useToday();
   const shownDay = value || (min ?? today);
@@ -46,10 +39,9 @@ export function DateInput({
   return (
     <>
       <PickerButton
-        label={label}
+        {...box}
         text={value ? format.day(value) : undefined}
         icon="calendar-outline"
-        isWrong={isWrong}
         onPress={open}
       />
       {isOpen && (

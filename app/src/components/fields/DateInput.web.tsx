@@ -1,10 +1,10 @@
-import { useState, type ComponentProps, type CSSProperties, type ReactElement } from 'react';
+import { useState, type CSSProperties, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { format, t } from '@/i18n';
 import { colors, inputType } from '@/theme';
 import { Icon } from '../Icon';
 import { Text } from '../Text';
-import type { DateInput as NativeDateInput } from './DateInput';
+import type { DateInputProps } from './DateInput';
 import { boxLook } from './Input';
 
 const overlay: CSSProperties = {
@@ -18,14 +18,8 @@ const overlay: CSSProperties = {
 };
 
 /** The browser's own input, which shows only while in use: at rest the day reads as elsewhere. */
-export function DateInput({
-  label,
-  value,
-  onChange,
-  min,
-  max,
-  isWrong,
-}: ComponentProps<typeof NativeDateInput>): ReactElement {
+export function DateInput(props: DateInputProps): ReactElement {
+  const { label, value, onChange, isWrong, ...range } = props;
   const [isFocused, setIsFocused] = useState(false);
   return (
     <View style={boxLook(isWrong, isFocused)}>
@@ -38,8 +32,7 @@ export function DateInput({
         aria-label={label}
         aria-invalid={isWrong}
         value={value}
-        min={min}
-        max={max}
+        {...range}
         onChange={({ target }) => onChange(target.value)}
         onClick={({ currentTarget }) => currentTarget.showPicker()}
         onFocus={() => setIsFocused(true)}

@@ -7,7 +7,7 @@ import {
   type TextInputProps,
   type ViewStyle,
 } from 'react-native';
-import { isRightToLeft } from '@/i18n';
+import { direction, isRightToLeft } from '@/i18n';
 import { colors, inputType, radius, sizes, space, tones } from '@/theme';
 
 export function boxLook(isWrong: boolean | undefined, isFocused = false): StyleProp<ViewStyle> {
@@ -42,7 +42,12 @@ export function Input({
         placeholderTextColor={colors.textThird}
         onFocus={() => setIsFocused(true)}
         onBlur={() => setIsFocused(false)}
-        style={[styles.input, input.multiline && styles.tall, leftToRight && styles.leftToRight]}
+        style={[
+          styles.input,
+          input.multiline && styles.tall,
+          !input.value && styles.empty,
+          leftToRight && styles.leftToRight,
+        ]}
       />
       {after}
     </View>
@@ -76,5 +81,7 @@ const styles = StyleSheet.create({
     outlineWidth: 0,
   },
   tall: { minHeight: 110, paddingVertical: space.md, textAlignVertical: 'top' },
+  // A browser takes the direction from the value, and would clip the start of a long placeholder.
+  empty: { writingDirection: direction },
   leftToRight: { writingDirection: 'ltr' },
 });

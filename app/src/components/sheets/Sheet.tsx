@@ -41,7 +41,7 @@ function OpenSheet({
       <ErrorStrip message={error} />
       {footer}
       {action && (
-        <Row gap="md" align="flex-start">
+        <Row gap="md" align={action.blockedBecause ? 'flex-start' : 'stretch'}>
           <Button kind="secondary" grow {...second} />
           <Button grow busy={form?.isSaving} {...action} />
         </Row>
