@@ -7,7 +7,13 @@ import { language, t } from '@/i18n';
 import { radius } from '@/theme';
 import { bedLooks, BedMark } from './BedMark';
 
-export function BedTile({ bed, onPress }: { bed: MapBed; onPress: () => void }): ReactElement {
+interface BedTileProps {
+  bed: MapBed;
+  showsCompany: boolean;
+  onPress: () => void;
+}
+
+export function BedTile({ bed, showsCompany, onPress }: BedTileProps): ReactElement {
   const { label, status, occupant, company, leavesOn } = bed;
   const { tone } = bedLooks[status];
   const isStaff = useUser().role === 'staff';
@@ -31,7 +37,9 @@ export function BedTile({ bed, onPress }: { bed: MapBed; onPress: () => void }):
         </Column>
       )}
       {occupant?.crew ? <Fact icon="people-outline" text={isolateName(occupant.crew)} /> : null}
-      {isStaff && company && <Fact icon="briefcase-outline" text={isolateName(company.name)} />}
+      {showsCompany && company && (
+        <Fact icon="briefcase-outline" text={isolateName(company.name)} />
+      )}
       {leavesOn ? (
         <Fact icon="calendar-outline" ink="caution" text={t('housing.until', { day: leavesOn })} />
       ) : null}

@@ -1,6 +1,6 @@
 import { isolateCode, type MapBed } from '@housing/domain';
 import { useState, type ReactElement } from 'react';
-import { Chip, Field, Row, Sheet } from '@/components';
+import { Field, Sheet, ToggleChips } from '@/components';
 import { GiveBackPreview, useGiveBack } from '@/features/contracts';
 import { t } from '@/i18n';
 import { bedLooks } from './BedMark';
@@ -15,8 +15,11 @@ interface GiveBackRoomProps {
 export function GiveBackRoomSheet({ roomLabel, beds, onClose }: GiveBackRoomProps): ReactElement {
   const [bedIds, setBedIds] = useState(beds.flatMap(({ id, occupant }) => (occupant ? [] : id)));
   const { preview, button, error } = useGiveBack(bedIds.length > 0 ? { bedIds } : null, onClose);
-  const toggle = ({ id }: MapBed): void =>
-    setBedIds(bedIds.includes(id) ? bedIds.filter((other) => other !== id) : [...bedIds, id]);
+  const options = beds.map(({ id, label, status }) => ({
+    value: id,
+    label: isolateCode(label),
+    icon: bedLooks[status].icon,
+  }));
   return (
     <Sheet
       title={t('contracts.action.giveBack')}
@@ -26,18 +29,12 @@ export function GiveBackRoomSheet({ roomLabel, beds, onClose }: GiveBackRoomProp
       action={button}
     >
       <Field label={t('bedMap.whichBeds')} hint={t('bedMap.yoursToMonthEnd')}>
-        <Row wrap>
-          {beds.map((bed) => (
-            <Chip
-              key={bed.id}
-              role="checkbox"
-              icon={bedLooks[bed.status].icon}
-              label={isolateCode(bed.label)}
-              chosen={bedIds.includes(bed.id)}
-              onPress={() => toggle(bed)}
-            />
-          ))}
-        </Row>
+        <ToggleChips
+          label={t('bedMap.whichBeds')}
+          options={options}
+          values={bedIds}
+          onChange={setBedIds}
+        />
       </Field>
       {bedIds.length > 0 && <GiveBackPreview preview={preview} />}
     </Sheet>

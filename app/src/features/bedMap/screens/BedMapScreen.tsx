@@ -1,4 +1,4 @@
-import { isolateName } from '@housing/domain';
+import { isolateName, type BedStatus } from '@housing/domain';
 import { useState, type ReactElement } from 'react';
 import { useWindowDimensions } from 'react-native';
 import { EmptyState, PagedList, Picker, QueryView, Screen, SearchStrip } from '@/components';
@@ -29,7 +29,7 @@ function NoProperties(): ReactElement {
 
 export function BedMapScreen({ route: { params } }: ScreenProps<'BedMap'>): ReactElement {
   const [chosenId, setChosenId] = useState(params?.propertyId);
-  const [status, setStatus] = useState(params?.filter);
+  const [status, setStatus] = useState<BedStatus>();
   const [search, setSearch] = useState('');
   const { width } = useWindowDimensions();
 

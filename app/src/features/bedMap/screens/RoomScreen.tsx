@@ -1,6 +1,6 @@
 import { isolateName, type MapBed } from '@housing/domain';
 import { useState, type ReactElement } from 'react';
-import { Button, Grid, Note, QueryView, Screen } from '@/components';
+import { Button, Fact, Grid, Note, QueryView, Screen } from '@/components';
 import { useUser } from '@/hooks';
 import { t } from '@/i18n';
 import { go } from '@/navigation/go';
@@ -17,6 +17,7 @@ export function RoomScreen({ route: { params } }: ScreenProps<'Room'>): ReactEle
   const [isGivingBack, setIsGivingBack] = useState(false);
   const isManager = useUser().role === 'company';
   const room = query.data;
+  const companies = [...new Set(room?.beds.flatMap(({ company }) => company?.name ?? []))];
   const returnable =
     room?.beds.filter(({ status, leavesOn }) => status !== 'held' && !leavesOn) ?? [];
   return (
@@ -40,9 +41,17 @@ export function RoomScreen({ route: { params } }: ScreenProps<'Room'>): ReactEle
             {beds.length < bedCount && (
               <Note message={t('bedMap.shared', { own: beds.length, all: bedCount })} />
             )}
+            {!isManager && companies.length === 1 && (
+              <Fact icon="briefcase-outline" text={companies.join()} />
+            )}
             <Grid columns={2}>
               {beds.map((bed) => (
-                <BedTile key={bed.id} bed={bed} onPress={() => setTapped(bed)} />
+                <BedTile
+                  key={bed.id}
+                  bed={bed}
+                  showsCompany={companies.length > 1}
+                  onPress={() => setTapped(bed)}
+                />
               ))}
             </Grid>
             {isManager && returnable.length > 0 && (

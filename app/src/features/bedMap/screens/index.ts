@@ -1,11 +1,11 @@
-import type { BedStatus, Id } from '@housing/domain';
+import type { Id } from '@housing/domain';
 import type { ScreenTable } from '@/navigation/params';
 import { BedMapScreen } from './BedMapScreen';
 import { RoomScreen } from './RoomScreen';
 
 declare module '@/navigation/params' {
   interface ScreenParams {
-    BedMap: { propertyId?: Id; filter?: BedStatus } | undefined;
+    BedMap: { propertyId: Id } | undefined;
     Room: { id: Id };
   }
 }

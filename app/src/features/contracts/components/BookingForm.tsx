@@ -7,20 +7,23 @@ import {
   HOLD_HOURS,
   MAX_DAYS_AHEAD,
   monthlyTotalOf,
+  type Price,
   type Unit,
 } from '@housing/domain';
 import type { ReactElement } from 'react';
 import {
   Button,
   Card,
+  Column,
   DateField,
-  FactRow,
   ListCard,
   Note,
   QueryView,
+  Row,
   Screen,
   Section,
   Skeleton,
+  Text,
   TextField,
 } from '@/components';
 import { PriceLines } from '@/features/properties/components/PriceLines';
@@ -31,6 +34,23 @@ import { showToast } from '@/services/toast';
 import { useBook, useQuote } from '../api';
 import { placeText } from './contractTexts';
 import { TermsField } from './TermsField';
+
+function Total({ price, bedCount }: { price: Price; bedCount: number }): ReactElement {
+  const beds = t('common.beds', { count: bedCount });
+  return (
+    <Row>
+      <Column gap="none" grow>
+        <Text variant="strong">{t('contracts.monthlyTotal')}</Text>
+        <Text variant="detail">
+          {t('contracts.bedsTimesPrice', { beds, price: price.perBedHalalas })}
+        </Text>
+      </Column>
+      <Text variant="heading" ink="brand">
+        {format.money(monthlyTotalOf(price, bedCount))}
+      </Text>
+    </Row>
+  );
+}
 
 interface BookingFormProps {
   unit: Unit;
@@ -69,9 +89,7 @@ export function BookingForm({ unit, suggestedBeds }: BookingFormProps): ReactEle
       form={form}
       footer={
         <>
-          {total !== undefined && (
-            <FactRow total label={t('contracts.monthlyTotal')} value={format.money(total)} />
-          )}
+          {quote.data && bedCount !== undefined && <Total price={quote.data} bedCount={bedCount} />}
           <Button
             label={
               bedCount

@@ -8,7 +8,7 @@ import { WorkersScreen } from './WorkersScreen';
 
 declare module '@/navigation/params' {
   interface ScreenParams {
-    Workers: Pick<WorkerFilter, 'status' | 'propertyId' | 'crew'> | undefined;
+    Workers: Pick<WorkerFilter, 'status' | 'propertyId'> | undefined;
     WorkerDetail: { id: Id };
     AddWorker: undefined;
     EditWorker: { id: Id };
