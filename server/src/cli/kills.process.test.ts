@@ -1,3 +1,5 @@
+import fs from 'node:fs';
+import path from 'node:path';
 import { setTimeout as sleep } from 'node:timers/promises';
 import { assignmentCalls, contractCalls, type Id } from '@housing/domain';
 import { expect, it } from 'vitest';
@@ -76,9 +78,11 @@ it(`loses no acknowledged write to ${KILLS} kills, and leaves none half done`, a
   });
 }, 600_000);
 
-it('refuses a second process on the same data folder, until the first is killed', async () => {
+it('keeps its data folder from other users, and from a second process until it is killed', async () => {
   const site = embeddedSite();
   const first = await site.start();
+  const modeOf = (name: string) => fs.statSync(path.join(site.environment.DATA_DIR, name)).mode;
+  expect(['database', 'files'].map((name) => modeOf(name) & 0o777)).toEqual([0o700, 0o700]);
   await expect(site.start()).rejects.toThrow('is in use. Stop the running server first.');
   expect((await site.run('backup', temporaryFolder())).output).toContain('is in use');
   await first.stop('SIGKILL');
