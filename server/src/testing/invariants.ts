@@ -17,8 +17,8 @@ const BREACHES = {
   'a contract has a price and a history': `contracts
     where id not in (select contract_id from contract_periods)
       or id not in (select contract_id from contract_events)`,
-  "a worker's bed is in an active contract": `${OPEN} and (
-    contract_id not in (select id from contracts where is_active)
+  "a worker's bed is in the company's active contract": `${OPEN} and (
+    (contract_id, company_id) not in (select id, company_id from contracts where is_active)
     or (contract_id, bed_id) not in (select contract_id, bed_id from ${TAKEN}))`,
 };
 
