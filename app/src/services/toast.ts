@@ -1,6 +1,6 @@
 import { createSignal } from './signal';
 
-export interface Toast {
+interface Toast {
   message: string;
   tone: 'good' | 'bad' | 'brand';
 }

@@ -1,4 +1,12 @@
-import { useEffect, useEffectEvent, useId, type ReactElement, type ReactNode } from 'react';
+import { NavigationContext, useIsFocused } from '@react-navigation/native';
+import {
+  useContext,
+  useEffect,
+  useEffectEvent,
+  useId,
+  type ReactElement,
+  type ReactNode,
+} from 'react';
 import { BackHandler, Keyboard, StyleSheet, View } from 'react-native';
 import { Portal } from 'react-native-paper';
 import { useSignal } from '@/services/signal';
@@ -10,8 +18,14 @@ interface OverlayProps {
   children: ReactNode;
 }
 
+/** Hides with its screen, or it would cover the next one. */
+export function Overlay(props: OverlayProps): ReactElement | null {
+  return useIsFocused() ? <Cover {...props} /> : null;
+}
+
 /** A portal and not a Modal, of which iOS cannot open one while another is closing. */
-export function Overlay({ label, onBack, children }: OverlayProps): ReactElement {
+function Cover({ label, onBack, children }: OverlayProps): ReactElement {
+  const navigation = useContext(NavigationContext);
   const back = useEffectEvent(onBack);
   const id = useId();
   const isOnTop = useSignal(openSheets).at(-1) === id;
@@ -36,7 +50,8 @@ export function Overlay({ label, onBack, children }: OverlayProps): ReactElement
         onAccessibilityEscape={onBack}
         style={StyleSheet.absoluteFill}
       >
-        {children}
+        {/* A portal draws outside the navigator. */}
+        <NavigationContext value={navigation}>{children}</NavigationContext>
       </View>
     </Portal>
   );
