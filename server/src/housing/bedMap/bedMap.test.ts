@@ -154,6 +154,18 @@ describe('servicing beds', () => {
     expect(await beds(company)).toHaveLength(3);
   });
 
+  test('a replacement that was once given back leaves the past months as they were', async () => {
+    await company.call(contractCalls.giveBack, { contractId, bedCount: 1 });
+    await server.travelTo(at('08-02'));
+    const givenBack = await bedAt(3);
+    expect(await staff.call(bedMapCalls.replace, await bedAt(0))).toMatchObject(givenBack);
+    const { days } = await company.call(occupancyCalls.daily, {
+      from: '2027-07-31',
+      to: '2027-08-01',
+    });
+    expect(days.map(({ bookedBeds }) => bookedBeds)).toEqual([4, 3]);
+  });
+
   test('with no free bed, replacing is refused and nothing changes', async () => {
     await activeContract(server, await newCompany(server), { propertyId, bedCount: 8 });
     const before = await beds(staff);

@@ -62,7 +62,10 @@ function nearestFreeBed(staff: Staff, { propertyId, roomId }: Bed): Promise<BedP
     .executeTakeFirstOrThrow(() => refuse('noReplacementBed'));
 }
 
-/** The new bed inherits the day on which the old one was to be given back. */
+/**
+ * The two beds trade give-back days. The new one leaves when the old one would have; and if this
+ * contract once gave the new one back, the old one now stands for that in past totals and charts.
+ */
 async function exchangeInContract(
   staff: Staff,
   contractId: Id,
@@ -70,9 +73,13 @@ async function exchangeInContract(
   bedId: Id,
 ): Promise<void> {
   const { db, now } = staff;
+  const givenBackOn = db
+    .selectFrom('contractBeds')
+    .select('leavesOn')
+    .where((eb) => eb.and({ contractId, bedId }));
   await db
     .updateTable('contractBeds')
-    .set({ releasedAt: now, leavesOn: null })
+    .set({ releasedAt: now, leavesOn: givenBackOn })
     .where((eb) => eb.and({ contractId, bedId: old.id }))
     .execute();
   const taken = { takenAt: now, leavesOn: old.leavesOn, releasedAt: null };
