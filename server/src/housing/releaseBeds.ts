@@ -8,6 +8,7 @@ import {
 import type { Context } from '../platform/context';
 import { anyId } from '../platform/database/expressions';
 import { once } from '../platform/idempotency';
+import { revokeAccess } from '../workers/invites/codes';
 import { nameSkipped } from '../workers/nameSkipped';
 import { closeAssignments } from './closeAssignments';
 import { type Assigner, findLodgers, lockCompanyOf, type Lodger, sortOut } from './lodgers';
@@ -60,10 +61,12 @@ export async function markLeft(
     const lodgers = await findLodgers(manager, await lockCompanyOf(manager, {}), workerIds);
     const { ready, skipped } = sortOut(workerIds, lodgers, () => undefined);
     const { bedIds } = await vacate(manager, ready, 'left');
+    const leaverIds = ready.map(({ id }) => id);
+    await revokeAccess(manager, leaverIds);
     const done = await manager.db
       .updateTable('workers')
       .set({ archivedAt: manager.now })
-      .where('id', '=', anyId(ready.map(({ id }) => id)))
+      .where('id', '=', anyId(leaverIds))
       .returning('id as workerId')
       .execute();
     return { done, skipped, bedIds };

@@ -6,6 +6,7 @@ import {
   type Id,
   type Instant,
 } from '@housing/domain';
+import { closeSessionsOf } from '../../accounts/sessions';
 import type { Work } from '../../platform/context';
 import { anyId, tableOf } from '../../platform/database/expressions';
 import { randomCode, sha256 } from '../../platform/secrets';
@@ -36,4 +37,19 @@ export async function storeInvites(
     .columns(['workerId', 'codeHash', 'expiresAt'])
     .expression(tableOf(rows, { workerId: 'bigint', codeHash: 'text', expiresAt: 'timestamptz' }))
     .execute();
+}
+
+/** Voids these workers' codes and signs them out. The caller holds their company's lock. */
+export async function revokeAccess(work: Work, workerIds: readonly Id[]): Promise<void> {
+  const ids = anyId(workerIds);
+  await work.db.deleteFrom('invites').where('workerId', '=', ids).execute();
+  const workers = await work.db
+    .selectFrom('workers')
+    .select('userId')
+    .where('id', '=', ids)
+    .execute();
+  await closeSessionsOf(
+    work,
+    workers.flatMap(({ userId }) => userId ?? []),
+  );
 }

@@ -1,4 +1,4 @@
-import { INVITE_ALPHABET, inviteCalls } from '@housing/domain';
+import { assignmentCalls, INVITE_ALPHABET, inviteCalls, workerCalls } from '@housing/domain';
 import { describe, expect, test } from 'vitest';
 import { newCompany } from '../../testing/accounts';
 import { Client } from '../../testing/client';
@@ -108,3 +108,17 @@ test(
     );
   },
 );
+
+test('a worker who left and is restored needs a new code, and gets a slip', async () => {
+  const { company, id, code } = await invitedWorker();
+  const phone = await joinOn('A', code);
+  await company.call(assignmentCalls.markLeft, { workerIds: [id] });
+  const worker = await company.call(workerCalls.show, { id });
+  await company.call(workerCalls.add, { ...worker, restore: true });
+
+  expect((await company.call(planSlips, { workerIds: [id] })).skipped).toEqual([]);
+  expect((await phone.refusal(showHome)).status).toBe(401);
+  expect((await server.visitor.refusal(join, { code, installId: 'A' })).code).toBe(
+    'inviteCodeWrong',
+  );
+});
