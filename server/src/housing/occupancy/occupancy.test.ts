@@ -90,6 +90,19 @@ it('back-dates by at most 48 hours, and never before the latest event', async ()
   expect(await events({ from: '2027-07-05' })).toMatchObject([{ type: 'out', source: 'desk' }]);
 });
 
+it('back-dates nobody into a bed that someone else was still in', async () => {
+  const { workerIds } = await house(2);
+  await record('in', workerIds.slice(0, 1));
+  await server.travelTo(at('07-03 09:00'));
+  await company.call(assignmentCalls.release, { workerIds });
+  const newcomers = await addWorkers(server, company, 2);
+  await company.call(assignmentCalls.fill, { workerIds: newcomers });
+
+  expect(reasons(await record('in', newcomers, '07-02 20:00'))).toEqual(['checkBedWasTaken']);
+  expect((await record('in', newcomers)).done).toHaveLength(1);
+  expect(await chart('07-02', '07-03')).toEqual(['2/2', '2/2']);
+});
+
 it('shows each company only its own events in a shared property', async () => {
   const neighbour = await newCompany(server, 'Neighbour');
   const ours = await house(6);

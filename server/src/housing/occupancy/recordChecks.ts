@@ -32,6 +32,8 @@ interface Stay {
   propertyId: Id;
   presence: Presence;
   startDate: Day;
+  /** Someone else was still in the bed at the time of the check. */
+  bedWasTaken: boolean;
 }
 
 async function lockEmployers(work: Work, workerIds: Id[]): Promise<Id[]> {
@@ -46,11 +48,17 @@ async function lockEmployers(work: Work, workerIds: Id[]): Promise<Id[]> {
   return companyIds;
 }
 
-async function staysOf({ db }: Work, workerIds: Id[]): Promise<Map<Id, Stay>> {
+async function staysOf({ db }: Work, workerIds: Id[], at: Instant): Promise<Map<Id, Stay>> {
+  const bedWasTaken = sql<boolean>`(
+    select true from assignments earlier
+    where bed_id = assignments.bed_id and ended_at > ${at}
+      and presence = 'in' and worker_id <> assignments.worker_id limit 1
+  ) is true`;
   const stays = await db
     .selectFrom('assignments')
     .select(['id', 'workerId', 'companyId', 'propertyId', 'presence'])
     .select(sql<Day>`(select start_date from contracts where id = contract_id)`.as('startDate'))
+    .select(bedWasTaken.as('bedWasTaken'))
     .where('workerId', '=', anyId(workerIds))
     .where('endedAt', 'is', null)
     .execute();
@@ -70,7 +78,8 @@ async function workersSeenAfter({ db }: Work, companyIds: Id[], at: Instant): Pr
 function obstacleTo(type: CheckType, at: Instant, stay: Stay): MessageCode | undefined {
   if (type === 'out') return stay.presence === 'in' ? undefined : 'notCheckedIn';
   if (stay.presence === 'in') return 'alreadyCheckedIn';
-  return dayOf(at) < stay.startDate ? 'checkBeforeStart' : undefined;
+  if (dayOf(at) < stay.startDate) return 'checkBeforeStart';
+  return stay.bedWasTaken ? 'checkBedWasTaken' : undefined;
 }
 
 async function writeChecks(
@@ -97,7 +106,7 @@ export async function recordChecks(outer: Context<'staff'>, checks: Checks): Pro
       throw refuse('checkTooOld', { field: 'at', values: { limit: MAX_BACKDATING_HOURS } });
     }
     const companyIds = await lockEmployers(staff, workerIds);
-    const stays = await staysOf(staff, workerIds);
+    const stays = await staysOf(staff, workerIds, at);
     // A worker's events alternate in time, so none may be slipped in before their latest.
     const seenLater = await workersSeenAfter(staff, companyIds, at);
 
