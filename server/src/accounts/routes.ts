@@ -11,7 +11,7 @@ import {
 } from './colleagues';
 import { onboardCompany, onboardOwner } from './onboarding';
 import { closeSession } from './sessions';
-import { addStaff, changeStaff, listStaff } from './staff';
+import { addStaff, listStaff } from './staff';
 import { changeUser, showUser } from './users';
 
 export const accountRoutes = [
@@ -34,5 +34,4 @@ export const accountRoutes = [
 
   route(staffCalls.list, listStaff),
   route(staffCalls.add, addStaff),
-  route(staffCalls.change, changeStaff),
 ];

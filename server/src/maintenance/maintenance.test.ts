@@ -1,8 +1,10 @@
 import {
   addMinutes,
+  deletionCalls,
   jobCalls,
   noticeCalls,
   requestCalls,
+  staffCalls,
   type Id,
   type NewRequest,
 } from '@housing/domain';
@@ -141,6 +143,24 @@ describe('jobs', () => {
     );
     expect((await lead.call(jobCalls.list)).items).toMatchObject([{ requestCount: 3 }]);
   });
+
+  test.each(['is disabled', 'asks for deletion'])(
+    'go back to the queue when their technician %s',
+    async (how) => {
+      const { worker, lead, jobIds } = await camp();
+      const technician = await newStaff(server, { isLead: false });
+      const { id } = await worker.call(requestCalls.create, warmRoom);
+      await technician.call(jobCalls.start, { jobIds: await jobIds() });
+
+      if (how === 'asks for deletion') await technician.call(deletionCalls.request);
+      else await lead.call(staffCalls.change, { id: technician.caller.userId, disabled: true });
+      expect((await lead.call(jobCalls.list)).counts).toMatchObject({ unassigned: 1, started: 0 });
+      expect(await worker.call(requestCalls.show, { id })).toMatchObject({
+        status: 'open',
+        staffName: null,
+      });
+    },
+  );
 
   test('are assigned, started and resolved in bulk, skipping those already resolved', async () => {
     const { company, worker, lead, jobIds: listJobIds } = await camp();

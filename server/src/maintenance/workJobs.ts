@@ -1,6 +1,7 @@
 import type { CheckedInput, Id, jobCalls, JobsOutcome } from '@housing/domain';
 import { sql } from 'kysely';
 import { notify } from '../notices/notify';
+import type { Work } from '../platform/context';
 import { anyId } from '../platform/database/expressions';
 import { once } from '../platform/idempotency';
 import { refuse } from '../platform/refusal';
@@ -32,7 +33,7 @@ function actOnJobs(
 }
 
 /** Gives requests their job's status and staff member, and returns those that it changed. */
-function followJobs({ db }: Staff, jobIds: Id[]): Promise<{ id: Id }[]> {
+function followJobs({ db }: Work, jobIds: Id[]): Promise<{ id: Id }[]> {
   return db
     .updateTable('maintenanceRequests as request')
     .from('maintenanceJobs as job')
@@ -63,6 +64,26 @@ export function assignJobs(
       .execute();
     await addToTimelines(context, await followJobs(context, ids), { kind: 'assigned', staffId });
   });
+}
+
+/** For a member of staff who can no longer sign in: their jobs wait for someone else. */
+export async function handBackJobs(work: Work, staffId: Id): Promise<void> {
+  const theirs = work.db
+    .selectFrom('maintenanceJobs')
+    .select('id')
+    .where('staffId', '=', staffId)
+    .orderBy('id')
+    .forUpdate();
+  const jobs = await work.db
+    .updateTable('maintenanceJobs')
+    .set({ staffId: null, status: 'open' })
+    .where('id', 'in', theirs)
+    .returning('id')
+    .execute();
+  await followJobs(
+    work,
+    jobs.map(({ id }) => id),
+  );
 }
 
 export function startJobs(

@@ -12,11 +12,13 @@ import { workerRoutes } from '../workers/routes';
 import { dashboardRoutes } from './dashboard/routes';
 import { deletionRoutes } from './deletion/routes';
 import { withdrawalRoute } from './endContracts';
+import { staffChangeRoute } from './staffChange';
 
 export const allRoutes: Route[] = [
   noticeRoutes,
   maintenanceRoutes,
   accountRoutes,
+  staffChangeRoute,
   propertyRoutes,
   contractRoutes,
   withdrawalRoute,

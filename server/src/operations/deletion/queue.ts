@@ -17,6 +17,7 @@ import { lockCompanies } from '../../accounts/lockCompanies';
 import { closeSessionsOf } from '../../accounts/sessions';
 import { requireAnotherLead } from '../../accounts/staff';
 import { changeUser, enrol } from '../../accounts/users';
+import { handBackJobs } from '../../maintenance/workJobs';
 import { notify } from '../../notices/notify';
 import type { Context, Work } from '../../platform/context';
 import { readCursor, toPage } from '../../platform/database/paging';
@@ -66,6 +67,7 @@ export async function requestDeletion(context: Context): Promise<void> {
   if (caller.role === 'company') await lockCompanies(context, [caller.companyId]);
   await changeUser(context, caller.userId, { deletionRequestedAt: now });
   await closeSessionsOf(context, [caller.userId]);
+  if (caller.role === 'staff') await handBackJobs(context, caller.userId);
   const { needsSuccessor } = await findPending(context, caller.userId);
   await notify(context, [
     {
