@@ -103,9 +103,11 @@ export type ContractAction = z.infer<typeof contractActionSchema>;
 export const contractDetailSchema = contractRowSchema.extend({
   /** Workers who have a bed in it now. */
   assignedWorkers: z.int(),
-  /** Beds that are being given back, and their last day. */
+  /** Beds that are being given back, and how much less is paid each month without them. */
   leavingBeds: z.int(),
-  leavingOn: daySchema.nullable(),
+  savingHalalas: z.int(),
+  /** The same beds by their last day, which differs if a renewal came between two give-backs. */
+  departures: z.array(z.object({ beds: z.int(), leavesOn: daySchema })),
   /** Up to the last day: a cancellation cuts them short. */
   periods: z.array(contractPeriodSchema),
   /** Newest first. */

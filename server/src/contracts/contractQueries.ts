@@ -1,19 +1,26 @@
 import {
+  addDays,
   addHours,
   contractRowSchema,
   HOLD_HOURS,
+  lastDayOfMonth,
   monthlyTotalOf,
   type ContractRow,
+  type Day,
   type Id,
 } from '@housing/domain';
 import { sql, type Expression, type SqlBool } from 'kysely';
 import type { Context, Work } from '../platform/context';
 import { notFound } from '../platform/refusal';
+import { perBedOn } from './periods';
 
 export type Party = Context<'company' | 'staff'>;
 
 export interface Contract extends ContractRow {
   perBedHalalas: number;
+  /** The price that a bed which is given back today no longer costs. */
+  nextMonth: { perBedHalalas: number };
+  licenceExpiry: Day;
   propertyIsOpen: boolean;
   /** Its latest period has not started. */
   isRenewedAhead: boolean;
@@ -41,12 +48,9 @@ export async function readContracts(
     .select([
       'genderDesignation',
       sql<boolean>`properties.status = 'live' and licence_expiry > ${today}`.as('propertyIsOpen'),
-      sql<number>`(
-        select per_bed_halalas from contract_periods period
-        where contract_id = contracts.id
-          and period.start_date <= greatest(contracts.start_date, least(${today}::date, last_day))
-        order by period.start_date desc limit 1
-      )`.as('perBedHalalas'),
+      'licenceExpiry',
+      perBedOn(today).as('perBedHalalas'),
+      perBedOn(addDays(lastDayOfMonth(today), 1)).as('perBedNextMonth'),
       sql<boolean>`(
         select max(period.start_date) > ${today} from contract_periods period
         where contract_id = contracts.id
@@ -60,8 +64,9 @@ export async function readContracts(
     .orderBy('contracts.id', page?.order ?? 'asc')
     .limit(page?.limit ?? null)
     .execute();
-  return rows.map((row) => ({
+  return rows.map(({ perBedNextMonth, ...row }) => ({
     ...row,
+    nextMonth: { perBedHalalas: perBedNextMonth },
     hasStarted: ['active', 'ending', 'ended'].includes(row.status) && row.startDate <= today,
     monthlyTotalHalalas: monthlyTotalOf(row, row.bedCount),
     holdEndsAt: row.status === 'requested' ? addHours(row.requestedAt, HOLD_HOURS) : null,

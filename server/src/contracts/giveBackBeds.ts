@@ -93,7 +93,10 @@ function effectOf(shares: Share[]): GiveBackEffect {
   return {
     bedCount: beds.length,
     workerCount: beds.filter(({ isAssigned }) => isAssigned).length,
-    savingHalalas: shares.reduce((sum, it) => sum + monthlyTotalOf(it.contract, it.beds.length), 0),
+    savingHalalas: shares.reduce(
+      (sum, it) => sum + monthlyTotalOf(it.contract.nextMonth, it.beds.length),
+      0,
+    ),
     lastDay,
     cancelledContracts: shares.filter(({ isEveryBed }) => isEveryBed).length,
   };

@@ -29,6 +29,7 @@ function readDepartures({ db, today }: Work, contractId: Id): Promise<Departure[
     .where('contractId', '=', contractId)
     .where('leavesOn', 'is not', null)
     .groupBy('leavesOn')
+    .orderBy('leavesOn')
     .$narrowType<{ leavesOn: Day }>()
     .execute();
 }
@@ -92,11 +93,13 @@ export async function showContract(context: Party, { id }: { id: Id }): Promise<
     .executeTakeFirstOrThrow();
   const actions = actionsOpenTo(context.caller.role, contract);
   const leaving = departures.filter(({ hasLeft }) => !hasLeft);
+  const leavingBeds = leaving.reduce((sum, { beds }) => sum + beds, 0);
   return {
     ...toRow(contract),
     assignedWorkers,
-    leavingBeds: leaving.reduce((sum, { beds }) => sum + beds, 0),
-    leavingOn: leaving.map(({ leavesOn }) => leavesOn).sort()[0] ?? null,
+    leavingBeds,
+    savingHalalas: monthlyTotalOf(contract.nextMonth, leavingBeds),
+    departures: leaving,
     periods,
     history: await readHistory(context, id),
     actions,

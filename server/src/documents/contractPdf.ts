@@ -28,7 +28,7 @@ export async function printContract(
   { id }: { id: Id },
 ): Promise<Download> {
   const contract = await showContract(reader, { id });
-  const { status, leavingBeds, leavingOn } = contract;
+  const { status, departures } = contract;
   const { crNumber, ...property } = await reader.db
     .selectFrom(['companies', 'properties'])
     .select(['crNumber', 'properties.name as propertyName', 'properties.city'])
@@ -44,9 +44,10 @@ export async function printContract(
   const dates = [
     dayLine('pdfStartDate', contract.startDate),
     dayLine('pdfLastDay', contract.lastDay),
-    ...(leavingOn
-      ? [codeLine('pdfLeavingBeds', leavingBeds), dayLine('pdfLeavingOn', leavingOn)]
-      : []),
+    ...departures.flatMap(({ beds, leavesOn }) => [
+      codeLine('pdfLeavingBeds', beds),
+      dayLine('pdfLeavingOn', leavesOn),
+    ]),
     dayLine('pdfPrintedOn', reader.today),
   ];
   return renderForms(`contract-${id}.pdf`, [

@@ -1,5 +1,6 @@
 import type { City, Day, Gender, Id } from '@housing/domain';
 import { sql } from 'kysely';
+import { perBedOn } from '../contracts/periods';
 import type { Context } from '../platform/context';
 
 export interface ContractTally {
@@ -26,12 +27,7 @@ export async function tallyContracts(context: Context<'company'>): Promise<Contr
     select contracts.id, contracts.status, start_date, last_day, property_id,
       properties.name as property_name, properties.city, gender_designation as gender,
       contracts.bed_count as beds, leaving.*, housed.*,
-      (
-        select per_bed_halalas from contract_periods period
-        where contract_id = contracts.id
-          and period.start_date <= greatest(${context.today}::date, contracts.start_date)
-        order by period.start_date desc limit 1
-      ) as per_bed_halalas
+      ${perBedOn(context.today)} as per_bed_halalas
     from contracts
     join properties on properties.id = property_id
     cross join lateral (

@@ -164,6 +164,28 @@ describe('giving beds back', () => {
     });
   });
 
+  it('saves what the beds would cost next month, after a renewal at a new price', async () => {
+    const { company, agree, show, setRate } = await bookingScene(server);
+    const { id } = await agree();
+    await setRate('2027-08-01', 54_000);
+    await company.call(renew, { id, terms: 1 });
+    const effect = await company.call(giveBack, { contractId: id, bedCount: 1 });
+    expect([effect.savingHalalas, (await show(id)).savingHalalas]).toEqual([59_000, 59_000]);
+  });
+
+  it('keeps the last day of beds given back before a renewal apart from those after it', async () => {
+    const { company, agree, show } = await bookingScene(server);
+    const { id } = await agree({ startDate: '2027-07-15' });
+    await server.travelTo(at('08-05'));
+    await company.call(giveBack, { contractId: id, bedCount: 2 });
+    await company.call(renew, { id, terms: 1 });
+    await company.call(giveBack, { contractId: id, bedCount: 1 });
+    expect((await show(id)).departures).toEqual([
+      { beds: 2, leavesOn: '2027-08-14' },
+      { beds: 1, leavesOn: '2027-08-31' },
+    ]);
+  });
+
   it('can be undone on the last day, but not for beds that have gone', async () => {
     const scene = await bookingScene(server);
     const { company, show } = scene;

@@ -29,7 +29,7 @@ interface SummaryProps {
 
 /** What is about to happen to the contract, or why it came to nothing. */
 function Outlook({ contract }: SummaryProps): ReactElement {
-  const { status, holdEndsAt, rejectReason, lastDay, leavingBeds, leavingOn } = contract;
+  const { status, holdEndsAt, rejectReason, lastDay, departures } = contract;
   const today = useToday();
   return (
     <>
@@ -52,9 +52,14 @@ function Outlook({ contract }: SummaryProps): ReactElement {
           message={t(status === 'ending' ? 'contracts.endingNote' : 'contracts.renewNote')}
         />
       )}
-      {leavingOn && status === 'active' && (
-        <Note icon="bed" message={t('contracts.leaving', { count: leavingBeds, day: leavingOn })} />
-      )}
+      {status === 'active' &&
+        departures.map(({ beds, leavesOn }) => (
+          <Note
+            key={leavesOn}
+            icon="bed"
+            message={t('contracts.leaving', { count: beds, day: leavesOn })}
+          />
+        ))}
     </>
   );
 }

@@ -55,7 +55,7 @@ export function GiveBackSheet({ contract, onClose }: ContractSheetProps): ReactE
 }
 
 export function UndoGiveBackSheet({ contract, onClose }: ContractSheetProps): ReactElement {
-  const { id, bedCount, leavingBeds, lastDay, monthlyTotalHalalas } = contract;
+  const { id, leavingBeds, lastDay, savingHalalas } = contract;
   const { send } = useUndoGiveBack();
   return (
     <ConfirmSheet
@@ -69,10 +69,7 @@ export function UndoGiveBackSheet({ contract, onClose }: ContractSheetProps): Re
       <Effects
         beds={leavingBeds}
         when={{ label: t('contracts.lastDay'), value: format.day(lastDay) }}
-        money={{
-          label: t('contracts.monthlyCost'),
-          halalas: (monthlyTotalHalalas / bedCount) * leavingBeds,
-        }}
+        money={{ label: t('contracts.monthlyCost'), halalas: savingHalalas }}
       />
     </ConfirmSheet>
   );
