@@ -2,14 +2,15 @@ import {
   addHours,
   endDateOf,
   HOLD_HOURS,
+  startOfDay,
   type AutomaticRejection,
   type ContractDetail,
   type Id,
+  type Instant,
   type MessageCode,
 } from '@housing/domain';
 import { sql } from 'kysely';
 import type { Context, Work } from '../platform/context';
-import { anyId } from '../platform/database/expressions';
 import type { TimedRule } from '../platform/sweep';
 import { changeContract, closeContracts, lockContracts } from './changeContract';
 import { readContracts, type Contract } from './contractQueries';
@@ -65,14 +66,18 @@ const LICENCE_LAPSED: Rejection<AutomaticRejection> = {
 
 async function turnDown(
   work: Work,
-  requests: readonly Contract[],
+  request: Contract,
   { reason, event, notice }: Rejection,
+  at: Instant = work.now,
 ): Promise<void> {
-  if (requests.length === 0) return;
-  await closeContracts(work, requests, { status: 'rejected', rejectReason: reason });
-  const rejected = requests.map((it) => ({ ...it, rejectReason: reason, values: { reason } }));
-  await recordEvent(work, event, rejected);
-  await announce(work, rejected, { kind: notice, to: ['company'], bySender: true });
+  const then = { ...work, now: at };
+  await closeContracts(then, [request], { status: 'rejected', rejectReason: reason });
+  await recordEvent(then, event, [{ id: request.id, values: { reason } }]);
+  await announce(work, [{ ...request, rejectReason: reason }], {
+    kind: notice,
+    to: ['company'],
+    bySender: true,
+  });
 }
 
 export function rejectRequest(
@@ -80,7 +85,7 @@ export function rejectRequest(
   { id, reason }: { id: Id; reason: string },
 ): Promise<ContractDetail> {
   return changeContract(outer, id, 'reject', (context, contract) =>
-    turnDown(context, [contract], {
+    turnDown(context, contract, {
       reason,
       event: 'contractEventRejected',
       notice: 'noticeBookingRejected',
@@ -88,18 +93,21 @@ export function rejectRequest(
   );
 }
 
-/** For properties whose licence has lapsed. The caller holds their locks. */
-export async function rejectRequestsAt(work: Work, propertyIds: readonly Id[]): Promise<void> {
-  const isThere = sql<boolean>`contracts.property_id = ${anyId(propertyIds)}`;
-  await turnDown(work, await readContracts(work, [isRequested, isThere]), LICENCE_LAPSED);
-}
-
-export const lapseHolds: TimedRule = {
+/** A request lapses when its hold or the property's licence runs out, whichever is first. */
+export const lapseRequests: TimedRule = {
   async run(work) {
-    const isDue = sql<boolean>`requested_at <= ${addHours(work.now, -HOLD_HOURS)}`;
+    const isDue = sql<boolean>`(
+      requested_at <= ${addHours(work.now, -HOLD_HOURS)} or licence_expiry <= ${work.today}
+    )`;
     const due = await lockContracts(work, await readContracts(work, [isRequested, isDue]));
-    const unanswered = due.filter(({ status }) => status === 'requested');
-    await turnDown(work, unanswered, LAPSED);
+    for (const request of due) {
+      const { holdEndsAt } = request;
+      // Answered while this waited for the lock.
+      if (!holdEndsAt) continue;
+      const licenceEndsAt = startOfDay(request.licenceExpiry);
+      if (licenceEndsAt < holdEndsAt) await turnDown(work, request, LICENCE_LAPSED, licenceEndsAt);
+      else await turnDown(work, request, LAPSED, holdEndsAt);
+    }
   },
   async nextDue({ db }) {
     const oldest = await db

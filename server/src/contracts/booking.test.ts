@@ -142,6 +142,20 @@ describe('answering a request', () => {
     expect(await noticesOfKind(company, 'noticeBookingLapsed')).toHaveLength(1);
   });
 
+  it('after downtime, lapses each when its hold or the licence ran out, whichever was first', async () => {
+    const scene = await bookingScene(server, { licenceExpiry: '2027-07-04' });
+    const early = await scene.request();
+    await server.travelTo(at('07-02 16:00'));
+    const late = await scene.request();
+
+    await server.travelTo(at('07-09'));
+    const outcomes = [await scene.show(early.id), await scene.show(late.id)];
+    expect(outcomes.map(({ rejectReason, history }) => [rejectReason, history[0]?.at])).toEqual([
+      ['expired', at('07-03 09:00')],
+      ['licenceExpired', at('07-04 00:00')],
+    ]);
+  });
+
   it('keeps the price first shown when approval moves the start past a new one', async () => {
     const { staff, request, setRate } = await bookingScene(server);
     await server.travelTo(at('07-30 12:00'));

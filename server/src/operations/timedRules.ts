@@ -1,5 +1,5 @@
 import { forgetExpiredSignIns } from '../accounts/sessions';
-import { lapseHolds } from '../contracts/answerRequests';
+import { lapseRequests } from '../contracts/answerRequests';
 import { warnOfEnds } from '../contracts/warnOfEnds';
 import { closeResolvedRequests, tellLeadsOfOverdueJobs } from '../maintenance/deadlines';
 import { forgetExpiredRecords } from '../platform/expiry';
@@ -9,7 +9,7 @@ import { watchLicences } from './watchLicences';
 
 /** Everything that happens because time has passed, in the order in which the sweep applies it. */
 export const timedRules: TimedRule[] = [
-  lapseHolds,
+  lapseRequests,
   watchLicences,
   endContractsAndReturnBeds,
   warnOfEnds,

@@ -1,6 +1,5 @@
 import type { MessageCode } from '@housing/domain';
 import { sql } from 'kysely';
-import { rejectRequestsAt } from '../contracts/answerRequests';
 import { notify } from '../notices/notify';
 import type { Work } from '../platform/context';
 import { anyId } from '../platform/database/expressions';
@@ -53,9 +52,5 @@ export const watchLicences: TimedRule = {
     const expiring = due.filter(({ licenceExpiry }) => licenceExpiry > work.today);
     await tellOwnerAndStaff(work, expiring, 'licenceExpiresSoon');
     await tellOwnerAndStaff(work, lapsed, 'propertySuspendedForLicence');
-    await rejectRequestsAt(
-      work,
-      lapsed.map(({ id }) => id),
-    );
   },
 };
