@@ -121,7 +121,7 @@ test('a refused request stays as not sent, with its text and the reason, until i
   setConnected(true);
   await screen.findByText(t('newRequest.notSent'));
   expect(screen.getByText(FAULT)).toBeOnTheScreen();
-  expect(screen.getByText(translate('en', 'faultOnlyOwnRoom'))).toBeOnTheScreen();
+  expect(screen.getByText(translate('en', 'faultNeedsBed'))).toBeOnTheScreen();
 
   await tap(t('common.discard'));
   await waitFor(() => expect(shelved()).toEqual([]));
