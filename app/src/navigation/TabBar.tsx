@@ -1,26 +1,29 @@
 import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
-import { useEffect, useState, type ReactElement } from 'react';
+import { memo, useCallback, useEffect, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Grid, Icon, IconTile, Sheet, Tappable, Text, type IconName } from '@/components';
 import { t } from '@/i18n';
 import { centredColumn, colors, radius, shadows, space } from '@/theme';
 import { menuIcons, type Menu, type MenuName } from './menus';
 
+type TabName = MenuName | 'More';
+
 interface TabProps {
-  label: string;
-  icon: IconName;
+  name: TabName;
   isActive: boolean;
-  onPress: () => void;
+  onOpen: (name: TabName) => void;
 }
 
-function Tab({ label, icon, isActive, onPress }: TabProps): ReactElement {
+const Tab = memo(function Tab({ name, isActive, onOpen }: TabProps): ReactElement {
+  const label = t(`menu.${name}`);
+  const icon = name === 'More' ? 'grid' : menuIcons[name];
   const ink = isActive ? 'brand' : 'third';
   return (
     <Tappable
       role="tab"
       label={label}
       aria-selected={isActive}
-      onPress={onPress}
+      onPress={() => onOpen(name)}
       style={styles.tab}
     >
       <Icon name={isActive ? icon : (`${icon}-outline` as IconName)} size={22} ink={ink} />
@@ -29,7 +32,7 @@ function Tab({ label, icon, isActive, onPress }: TabProps): ReactElement {
       </Text>
     </Tappable>
   );
-}
+});
 
 export function TabBar({
   state,
@@ -39,30 +42,25 @@ export function TabBar({
 }: BottomTabBarProps & { menu: Menu }): ReactElement {
   const [isMoreOpen, setIsMoreOpen] = useState(false);
   useEffect(() => setIsMoreOpen(false), [state.index]);
-  const open = (name: MenuName): void => {
-    setIsMoreOpen(false);
-    navigation.navigate(name);
-  };
+  const open = useCallback(
+    (name: TabName): void => {
+      setIsMoreOpen(name === 'More');
+      if (name !== 'More') navigation.navigate(name);
+    },
+    [navigation],
+  );
   return (
     <View style={[styles.bar, { paddingBottom: insets.bottom }]}>
       <View role="tablist" style={styles.tabs}>
         {menu.tabs.map((name) => (
           <Tab
             key={name}
-            label={t(`menu.${name}`)}
-            icon={menuIcons[name]}
+            name={name}
             isActive={state.routes[state.index]?.name === name}
-            onPress={() => open(name)}
+            onOpen={open}
           />
         ))}
-        {menu.more.length > 0 && (
-          <Tab
-            label={t('menu.More')}
-            icon="grid"
-            isActive={isMoreOpen}
-            onPress={() => setIsMoreOpen(true)}
-          />
-        )}
+        {menu.more.length > 0 && <Tab name="More" isActive={isMoreOpen} onOpen={open} />}
       </View>
       <Sheet open={isMoreOpen} title={t('menu.More')} onClose={() => setIsMoreOpen(false)}>
         <Grid columns={4} gap="xs">

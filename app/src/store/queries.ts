@@ -53,29 +53,51 @@ function useRead(
   return [url ? { url, keptOffline } : skipToken, keptOffline ? copy : undefined];
 }
 
-interface Fetching {
+interface Reading<Data> {
+  data?: Data;
+  currentData?: Data;
   error?: Failure | SerializedError;
   isFetching: boolean;
-  isUninitialized: boolean;
-  originalArgs?: Read;
-  refetch: () => Promise<unknown>;
+  hasNextPage?: boolean;
+}
+
+/** Only what a screen draws from, or it would render again as its first request leaves. */
+function shownPart<Data>(
+  read: Read | typeof skipToken,
+  {
+    data,
+    currentData,
+    error,
+    hasNextPage,
+    ...status
+  }: Reading<Data> & { isUninitialized: boolean },
+): Reading<Data> & { url?: string } {
+  const url = read === skipToken ? undefined : read.url;
+  const isFetching = url !== undefined && (status.isFetching || status.isUninitialized);
+  return { data, currentData, error, hasNextPage, isFetching, url };
 }
 
 /** Refetches when the screen comes back to the front, and when a poll there finds a change. */
 function useFreshness(
-  { error, isFetching, isUninitialized, originalArgs, refetch }: Fetching,
+  {
+    error,
+    isFetching,
+    url,
+    refetch,
+  }: Reading<unknown> & { url?: string; refetch: () => Promise<unknown> },
   shown: Dated | undefined,
   pollSeconds: number | undefined,
 ): Pick<Query<unknown>, 'failure' | 'isFetching' | 'refetch'> {
+  const isHeldBack = url === undefined;
   const navigation = useContext(NavigationContext);
   const isOutdated = useEffectEvent(async () => {
     if (navigation?.isFocused() === false || AppState.currentState === 'background') return false;
     if (error || !shown?.version) return true;
     // A failed poll has no version, so the read itself gets to report the failure.
-    return (await request({ method: 'HEAD', url: originalArgs?.url })).version !== shown.version;
+    return (await request({ method: 'HEAD', url })).version !== shown.version;
   });
   useEffect(() => {
-    if (isUninitialized) return undefined;
+    if (isHeldBack) return undefined;
     let isWatching = true;
     const stopListening = navigation?.addListener('focus', () => void refetch());
     const poll = async (): Promise<unknown> => (await isOutdated()) && isWatching && refetch();
@@ -85,13 +107,13 @@ function useFreshness(
       stopListening?.();
       clearInterval(timer);
     };
-  }, [navigation, isUninitialized, refetch, pollSeconds]);
+  }, [navigation, isHeldBack, refetch, pollSeconds]);
 
   const unexpected: Failure = { kind: 'serverFault', message: t('common.serverFault') };
   return {
     failure: error && ('kind' in error ? error : unexpected),
     isFetching,
-    refetch: async () => isUninitialized || refetch(),
+    refetch: async () => isHeldBack || refetch(),
   };
 }
 
@@ -101,7 +123,7 @@ export function defineQuery<C extends Call>(
 ): QueryHook<C, Query<CallReply<C>>> {
   return function useQuery(...[input, options]) {
     const [read, copy] = useRead(call, input, keptOffline);
-    const result = api.useReadQuery(read);
+    const result = api.useReadQuery(read, { selectFromResult: (all) => shownPart(read, all) });
     const freshness = useFreshness(result, result.currentData, options?.pollSeconds);
     const previous = options?.keepPrevious && result.isFetching ? result.data : undefined;
     const isGone = freshness.failure?.kind === 'refused' && freshness.failure.status === 404;
@@ -116,7 +138,9 @@ export function definePagedQuery<C extends Call>(
 ): QueryHook<C, PagedQuery<ItemOf<C>, CallReply<C>>> {
   return function usePagedQuery(...[input, options]) {
     const [read, copy] = useRead(call, input, keptOffline);
-    const result = api.useReadPagesInfiniteQuery(read);
+    const result = api.useReadPagesInfiniteQuery(read, {
+      selectFromResult: (all) => shownPart(read, all),
+    });
     const previous = result.isFetching ? result.data?.pages : undefined;
     const pages = (result.currentData?.pages ?? copy ?? previous) as
       Dated<Page<ItemOf<C>>>[] | undefined;
@@ -125,9 +149,9 @@ export function definePagedQuery<C extends Call>(
       ...useFreshness(result, pages?.[0], options?.pollSeconds),
       data: pages?.[0]?.body as CallReply<C> | undefined,
       updatedAt: pages?.[0]?.at,
-      url: read === skipToken ? undefined : read.url,
+      url: result.url,
       items,
-      hasMore: result.hasNextPage,
+      hasMore: Boolean(result.hasNextPage),
       loadMore: () => {
         if (result.hasNextPage && !result.isFetching) void result.fetchNextPage();
       },
