@@ -6,19 +6,12 @@ import { StyleSheet, View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { PaperProvider } from 'react-native-paper';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
-import { ToastLayer, UnderSheets, type IconName } from '@/components';
+import { ToastLayer, UnderSheets } from '@/components';
 import { direction } from '@/i18n';
 import { Navigator } from '@/navigation/Navigator';
 import { CrashBoundary } from '@/providers/CrashBoundary';
 import { StoreProvider } from '@/providers/StoreProvider';
 import { colors, fontFiles, paperTheme } from '@/theme';
-
-const paperSettings = {
-  rippleEffectEnabled: false,
-  icon: ({ name, size, color }: { name: string; size: number; color?: string }): ReactElement => (
-    <Ionicons name={name as IconName} size={size} color={color} />
-  ),
-};
 
 /** On the web, this is what turns `start` and `end` round. */
 const webDirection = { dir: direction };
@@ -31,7 +24,7 @@ export function App(): ReactElement {
         <SafeAreaProvider>
           <StatusBar style="light" />
           <StoreProvider>
-            <PaperProvider theme={paperTheme} settings={paperSettings}>
+            <PaperProvider theme={paperTheme}>
               <UnderSheets>
                 <CrashBoundary>{(hasFonts || fontError) && <Navigator />}</CrashBoundary>
               </UnderSheets>

@@ -3,7 +3,7 @@ import { AccessibilityInfo, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useSignal } from '@/services/signal';
 import { currentToast } from '@/services/toast';
-import { colors, radius, shadows, sizes, space } from '@/theme';
+import { radius, shadows, sizes, space, tintFills } from '@/theme';
 import { IconTile } from './Icon';
 import { Row } from './Layout';
 import { Text } from './Text';
@@ -25,8 +25,8 @@ export function ToastLayer(): ReactElement | null {
   if (!toast) return null;
   return (
     <View style={[styles.layer, { top: top + sizes.header }]}>
-      <Row role="alert" gap="md" style={styles.toast}>
-        <IconTile icon={icons[toast.tone]} tone={toast.tone} size={30} round />
+      <Row role="alert" gap="md" style={[styles.toast, tintFills[toast.tone]]}>
+        <IconTile icon={icons[toast.tone]} tone={toast.tone} size={30} round solid />
         <Text variant="label" grow>
           {toast.message}
         </Text>
@@ -50,6 +50,5 @@ const styles = StyleSheet.create({
     ...shadows.high,
     padding: space.md,
     borderRadius: radius.tile,
-    backgroundColor: colors.card,
   },
 });

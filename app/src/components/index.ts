@@ -17,6 +17,7 @@ export { Grid } from './Grid';
 export * from './Header';
 export * from './Icon';
 export * from './Layout';
+export { List } from './List';
 export * from './ListCard';
 export * from './PagedList';
 export * from './Pill';
