@@ -6,7 +6,7 @@ import { App } from './app';
 import { StandIn, type StandInSettings } from './standIn';
 
 export { expect };
-export type { App, StandIn, Translate };
+export type { App, StandIn };
 
 export interface Options {
   language: Language;

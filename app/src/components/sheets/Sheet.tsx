@@ -7,7 +7,7 @@ import { Row } from '../Layout';
 import { Text } from '../Text';
 import { SheetFrame, type SheetFrameProps } from './SheetFrame';
 
-export interface SheetProps extends SheetFrameProps {
+interface SheetProps extends SheetFrameProps {
   /** Leave it out for a sheet that is rendered only while open. */
   open?: boolean;
   /** The pinned main button. Its label says what will happen. */
