@@ -91,28 +91,29 @@ export function FilterChips<Value>(props: ChipsProps<Value>): ReactElement {
 interface ToggleChipsProps<Value> extends Pick<ChipsProps<Value>, 'options' | 'label'> {
   values: Value[];
   onChange: (values: Value[]) => void;
+  /** Onto further lines, where no choice may be out of sight. */
+  wraps?: boolean;
 }
 
 /** Any number of choices, on one line that scrolls. */
 export function ToggleChips<Value>(props: ToggleChipsProps<Value>): ReactElement {
-  const { options, values, onChange, label } = props;
+  const { options, values, onChange, label, wraps } = props;
   const toggle = (own: Value): void =>
     onChange(values.includes(own) ? values.filter((other) => other !== own) : [...values, own]);
-  return (
-    <Strip>
-      <View role="group" aria-label={label} style={styles.group}>
-        {options.map(({ value: own, ...option }) => (
-          <Chip
-            key={String(own)}
-            {...option}
-            role="checkbox"
-            chosen={values.includes(own)}
-            onPress={() => toggle(own)}
-          />
-        ))}
-      </View>
-    </Strip>
+  const chips = (
+    <View role="group" aria-label={label} style={styles.group}>
+      {options.map(({ value: own, ...option }) => (
+        <Chip
+          key={String(own)}
+          {...option}
+          role="checkbox"
+          chosen={values.includes(own)}
+          onPress={() => toggle(own)}
+        />
+      ))}
+    </View>
   );
+  return wraps ? chips : <Strip>{chips}</Strip>;
 }
 
 const styles = StyleSheet.create({

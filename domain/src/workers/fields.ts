@@ -16,7 +16,7 @@ export const workerNameField = personNameField
   .refine((name) => !GARBLED.some((sign) => sign.test(name)), messageCode('nameGarbled'))
   .regex(/\p{L}/u, messageCode('nameWithoutLetters'));
 
-export const nationalityField = z
+const nationalityField = z
   .string()
   .toUpperCase()
   .refine((code) => NATIONALITIES.includes(code), messageCode('nationalityInvalid'));

@@ -48,7 +48,7 @@ export const workers = catalogue(
   {
     title: 'العمال',
     worker: 'العامل',
-    search: 'الاسم أو الهوية أو الجوال أو الغرفة',
+    search: 'اسم أو هوية أو جوال أو غرفة',
     add: 'إضافة عامل',
     import: 'استيراد قائمة',
     export: 'تصدير إلى Excel',

@@ -20,7 +20,7 @@ export type ListedWorker = { [Field in keyof WorkerFields]: WorkerFields[Field] 
   idNumber: string;
 };
 
-export type RowReading = { name: string } & ({ worker: ListedWorker } | { message: string });
+type RowReading = { name: string } & ({ worker: ListedWorker } | { message: string });
 
 /** A cell's value, or what is wrong with it. */
 type Reading<Value> = { value: Value; fault?: undefined } | { value: null; fault: string };

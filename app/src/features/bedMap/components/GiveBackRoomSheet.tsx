@@ -30,6 +30,7 @@ export function GiveBackRoomSheet({ roomLabel, beds, onClose }: GiveBackRoomProp
     >
       <Field label={t('bedMap.whichBeds')} hint={t('bedMap.yoursToMonthEnd')}>
         <ToggleChips
+          wraps
           label={t('bedMap.whichBeds')}
           options={options}
           values={bedIds}

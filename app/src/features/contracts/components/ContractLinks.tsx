@@ -25,7 +25,7 @@ export function ContractLinks({ contract }: { contract: ContractDetail }): React
           <ActionRow
             icon="calendar"
             title={t('contracts.bookAgain')}
-            onPress={() => go.to('BookBeds', { id: propertyId, bedCount })}
+            onPress={() => go.to('Unit', { id: propertyId, bedCount })}
           />
         )}
         <ContractPdfRow id={id} />
