@@ -8,10 +8,17 @@ import { newCompany } from '../testing/accounts';
 import { brokenInvariants } from '../testing/invariants';
 import { liveProperty } from '../testing/properties';
 import { runCommand } from '../testing/serverProcess';
-import { embeddedSite, postgresSite, temporaryFolder, via, type Site } from '../testing/site';
+import {
+  bookingOf,
+  embeddedSite,
+  postgresSite,
+  refusal,
+  temporaryFolder,
+  via,
+  type Site,
+} from '../testing/site';
 
 const done = { code: 0, output: expect.stringMatching(/^(Backed up|Restored) /) };
-const refusal = (words: string) => ({ code: 1, output: expect.stringContaining(words) });
 
 /** Every row, sequence, key, trigger and file. */
 function contentsOf({ inspect, environment }: Site) {
@@ -50,7 +57,7 @@ async function smallSite() {
     const fileKey = await storeFile(work, Buffer.from('a licence'));
     const document = { propertyId, fileKey, kind: 'licence', uploadedOn: work.today } as const;
     await work.db.insertInto('complianceDocuments').values(document).execute();
-    return { company: await newCompany(place), propertyId, fileKey, today: work.today };
+    return { company: await newCompany(place), propertyId, fileKey };
   });
   return { site, ...scene };
 }
@@ -73,10 +80,9 @@ it('moves everything from a server to the embedded database and back, unchanged'
 });
 
 it('backs up one consistent moment while a server is taking bookings', async () => {
-  const { site, company, propertyId, today } = await smallSite();
+  const { site, company, propertyId } = await smallSite();
   const manager = via(await site.start(), company);
-  const book = () =>
-    manager.call(contractCalls.book, { propertyId, bedCount: 1, startDate: today, terms: 1 });
+  const book = () => manager.call(contractCalls.book, bookingOf(propertyId, 1));
   await book();
   let isBackingUp = true;
   const backup = backUp(site).finally(() => (isBackingUp = false));

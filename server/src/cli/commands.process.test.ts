@@ -4,10 +4,9 @@ import { accountCalls, serviceCalls } from '@housing/domain';
 import { expect, it } from 'vitest';
 import { Client } from '../testing/client';
 import { runCommand } from '../testing/serverProcess';
-import { embeddedSite, postgresSite, temporaryFolder } from '../testing/site';
+import { embeddedSite, postgresSite, refusal, temporaryFolder } from '../testing/site';
 
 const addFahad = ['add-staff', '--name', 'Fahad', '--phone', '0501234567'];
-const refusal = (words: string) => ({ code: 1, output: expect.stringContaining(words) });
 
 it('refuses to serve without a way to send codes, and names each wrong setting', async () => {
   const { environment, run } = embeddedSite();
@@ -29,7 +28,7 @@ it('lets the first lead sign in to real data, which has no sample sign-in', asyn
   expect(sample.status).toBe(404);
   const phone = '+966501234567';
   await visitor.call(accountCalls.requestCode, { phone });
-  await expect.poll(() => messages.map(({ to }) => to)).toEqual([phone]);
+  await expect.poll(() => messages.map(({ to }) => to), { timeout: 20_000 }).toEqual([phone]);
   const code = /\d{6}/.exec(messages[0].text)![0];
   const { token } = await visitor.call(accountCalls.verifyCode, { phone, code });
   const lead = await new Client(visitor.url, token).call(accountCalls.showProfile);

@@ -7,7 +7,7 @@ import { newCompany, newStaff } from '../testing/accounts';
 import { brokenInvariants } from '../testing/invariants';
 import { liveProperty } from '../testing/properties';
 import type { ServerProcess } from '../testing/serverProcess';
-import { embeddedSite, temporaryFolder, via, type Site } from '../testing/site';
+import { bookingOf, embeddedSite, temporaryFolder, via, type Site } from '../testing/site';
 import { addWorkers } from '../testing/workers';
 
 const KILLS = 20;
@@ -18,8 +18,7 @@ function seed(site: Site) {
     const company = await newCompany(place);
     await addWorkers(place, company, 1800);
     const propertyId = await liveProperty(place, { rooms: Array(150).fill(BEDS_EACH) });
-    const booking = { propertyId, bedCount: BEDS_EACH, startDate: place.work().today, terms: 2 };
-    return { company, staff: await newStaff(place), booking };
+    return { company, staff: await newStaff(place), booking: bookingOf(propertyId, BEDS_EACH) };
   });
 }
 

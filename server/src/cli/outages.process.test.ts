@@ -4,16 +4,15 @@ import { connectToServer } from '../platform/database/connect';
 import { newCompany } from '../testing/accounts';
 import { startPostgres } from '../testing/postgresServer';
 import { liveProperty } from '../testing/properties';
-import { postgresSite, siteOn, via, type Site } from '../testing/site';
+import { bookingOf, postgresSite, siteOn, via, type Site } from '../testing/site';
 
 const patiently = { timeout: 20_000 };
 
 async function startScene(site: Site) {
-  const { company, booking } = await site.seed(async (place) => {
-    const propertyId = await liveProperty(place);
-    const booking = { propertyId, bedCount: 2, startDate: place.work().today, terms: 1 };
-    return { company: await newCompany(place), booking };
-  });
+  const { company, booking } = await site.seed(async (place) => ({
+    company: await newCompany(place),
+    booking: bookingOf(await liveProperty(place), 2),
+  }));
   const server = await site.start();
   const manager = via(server, company);
   await manager.call(serviceCalls.health);

@@ -15,7 +15,7 @@ import type { Client } from '../testing/client';
 import { activeContract } from '../testing/contracts';
 import { brokenInvariants } from '../testing/invariants';
 import { liveProperty } from '../testing/properties';
-import { postgresSite, via } from '../testing/site';
+import { bookingOf, postgresSite, via } from '../testing/site';
 import { addWorkers } from '../testing/workers';
 
 const range = (length: number) => Array.from({ length }, (_, index) => index);
@@ -40,7 +40,7 @@ it('sells exactly the beds there are to 200 bookings through two processes', asy
   await site.seed(async (place) => {
     const propertyId = await liveProperty(place, { rooms: Array(10).fill(10) });
     const companies = await Promise.all(range(5).map(() => newCompany(place)));
-    const booking = { propertyId, bedCount: 3, startDate: place.work().today, terms: 1 };
+    const booking = bookingOf(propertyId, 3);
     const replies = await bodiesOf(
       range(200).map((turn) => either(companies[turn % 5], turn).send(contractCalls.book, booking)),
     );
@@ -55,7 +55,6 @@ it('sells exactly the beds there are to 200 bookings through two processes', asy
 it('leaves nobody in a bed when assignments race the end of its contract', async () => {
   const { site, either } = await startTwo();
   await site.seed(async (place) => {
-    const { db, today } = place.work();
     const [company, staff] = [await newCompany(place), await newStaff(place)];
     const propertyId = await liveProperty(place, { rooms: [12, 12] });
     const workerIds = await addWorkers(place, company, 24);
@@ -70,6 +69,7 @@ it('leaves nobody in a bed when assignments race the end of its contract', async
 
     let placed = 0;
     for (const round of range(10)) {
+      const { db, today } = place.work();
       // A contract that has not started is withdrawn. One that has is ended by a third process's sweep.
       const startDate = addDays(today, (round % 2) * 2);
       const booking = { propertyId, bedCount: 24, startDate, terms: 1 };
@@ -94,7 +94,7 @@ it('shares idempotency keys, limits and the outbox between processes', async () 
   const { site, servers, either } = await startTwo();
   await site.seed(async (place) => {
     const [company, propertyId] = [await newCompany(place), await liveProperty(place)];
-    const booking = { propertyId, bedCount: 1, startDate: place.work().today, terms: 1 };
+    const booking = bookingOf(propertyId, 1);
     const replay = (turn: number) =>
       either(company, turn).call(contractCalls.book, booking, { idempotencyKey: 'one-bed' });
     const contracts = await Promise.all(range(10).map(replay));

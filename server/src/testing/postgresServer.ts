@@ -6,7 +6,7 @@ import os from 'node:os';
 import path from 'node:path';
 import { promisify } from 'node:util';
 
-export interface PostgresServer {
+interface PostgresServer {
   url: string;
   start: () => Promise<unknown>;
   /** `fast` tells each client that it is shutting down; `immediate` is a crash. */

@@ -1,7 +1,8 @@
 import fs from 'node:fs';
 import os from 'node:os';
 import path from 'node:path';
-import { onTestFinished } from 'vitest';
+import { addDays, dayOf, type CallInput, type contractCalls, type Id } from '@housing/domain';
+import { expect, onTestFinished } from 'vitest';
 import { systemClock } from '../platform/clock';
 import type { Database } from '../platform/database/connect';
 import { connectStore, openStore, workIn } from '../runtime/openStore';
@@ -59,6 +60,16 @@ export function siteOn(DATABASE_URL: string | undefined): Site {
       return read(database).finally(database.close);
     },
   };
+}
+
+/** These servers run on the real clock, and a start tomorrow is still valid if midnight passes. */
+export function bookingOf(propertyId: Id, bedCount: number): CallInput<typeof contractCalls.book> {
+  return { propertyId, bedCount, startDate: addDays(dayOf(systemClock.now()), 1), terms: 1 };
+}
+
+/** What `run` gives for a command that fails with these words. */
+export function refusal(words: string): object {
+  return { code: 1, output: expect.stringContaining(words) };
 }
 
 /** The same signed-in person, calling this process. */

@@ -12,7 +12,7 @@ interface Settings {
   maxSeconds: number;
 }
 
-export interface BackgroundTasks<Served extends Tasks> {
+interface BackgroundTasks<Served extends Tasks> {
   run<Name extends keyof Served & string>(
     name: Name,
     ...values: Parameters<Served[Name]>

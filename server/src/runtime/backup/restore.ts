@@ -15,7 +15,7 @@ import {
   type Manifest,
 } from './format';
 
-export type Backup = Manifest & { folder: string };
+type Backup = Manifest & { folder: string };
 
 const FOREIGN_KEYS = `from pg_constraint
   where contype = 'f' and connamespace = current_schema::regnamespace`;
