@@ -91,16 +91,19 @@ it('back-dates by at most 48 hours, and never before the latest event', async ()
 });
 
 it('back-dates nobody into a bed that someone else was still in', async () => {
-  const { workerIds } = await house(2);
-  await record('in', workerIds.slice(0, 1));
+  const { workerIds } = await house(4);
+  await record('in', workerIds.slice(0, 3));
   await server.travelTo(at('07-03 09:00'));
+  await record('out', workerIds.slice(0, 1), '07-02 08:00');
+  await record('out', workerIds.slice(1, 2));
   await company.call(assignmentCalls.release, { workerIds });
-  const newcomers = await addWorkers(server, company, 2);
+  const newcomers = await addWorkers(server, company, 4);
   await company.call(assignmentCalls.fill, { workerIds: newcomers });
 
-  expect(reasons(await record('in', newcomers, '07-02 20:00'))).toEqual(['checkBedWasTaken']);
-  expect((await record('in', newcomers)).done).toHaveLength(1);
-  expect(await chart('07-02', '07-03')).toEqual(['2/2', '2/2']);
+  const backDated = await record('in', newcomers, '07-02 20:00');
+  expect(reasons(backDated)).toEqual(['checkBedWasTaken', 'checkBedWasTaken']);
+  expect((await record('in', newcomers)).done).toHaveLength(2);
+  expect(await chart('07-02', '07-03')).toEqual(['4/4', '4/4']);
 });
 
 it('shows each company only its own events in a shared property', async () => {

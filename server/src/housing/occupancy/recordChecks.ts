@@ -48,11 +48,17 @@ async function lockEmployers(work: Work, workerIds: Id[]): Promise<Id[]> {
   return companyIds;
 }
 
-async function staysOf({ db }: Work, workerIds: Id[], at: Instant): Promise<Map<Id, Stay>> {
+async function staysOf(
+  { db }: Work,
+  workerIds: Id[],
+  at: Instant,
+  seenLater: Set<Id>,
+): Promise<Map<Id, Stay>> {
   const bedWasTaken = sql<boolean>`(
     select true from assignments earlier
-    where bed_id = assignments.bed_id and ended_at > ${at}
-      and presence = 'in' and worker_id <> assignments.worker_id limit 1
+    where bed_id = assignments.bed_id and ended_at > ${at} and worker_id <> assignments.worker_id
+      and (presence = 'in' or presence = 'away' and worker_id = ${anyId([...seenLater])})
+    limit 1
   ) is true`;
   const stays = await db
     .selectFrom('assignments')
@@ -106,9 +112,9 @@ export async function recordChecks(outer: Context<'staff'>, checks: Checks): Pro
       throw refuse('checkTooOld', { field: 'at', values: { limit: MAX_BACKDATING_HOURS } });
     }
     const companyIds = await lockEmployers(staff, workerIds);
-    const stays = await staysOf(staff, workerIds, at);
     // A worker's events alternate in time, so none may be slipped in before their latest.
     const seenLater = await workersSeenAfter(staff, companyIds, at);
+    const stays = await staysOf(staff, workerIds, at, seenLater);
 
     const changing: Stay[] = [];
     const skipped: Skipped[] = [];
