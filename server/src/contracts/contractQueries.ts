@@ -57,7 +57,7 @@ export async function readContracts(
       )`.as('isRenewedAhead'),
       sql<boolean>`(
         select true from contract_beds
-        where contract_id = contracts.id and leaves_on >= ${today} limit 1
+        where contract_id = contracts.id and leaves_on is not null and released_at is null limit 1
       ) is true`.as('isGivingBack'),
     ])
     .where((eb) => eb.and(conditions))

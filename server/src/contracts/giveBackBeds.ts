@@ -143,7 +143,8 @@ export function undoGiveBack(
       .updateTable('contractBeds')
       .set({ leavesOn: null })
       .where('contractId', '=', id)
-      .where('leavesOn', '>=', context.today)
+      .where('leavesOn', 'is not', null)
+      .where('releasedAt', 'is', null)
       .executeTakeFirstOrThrow();
     const values = { beds: Number(numUpdatedRows) };
     await recordEvent(context, 'contractEventGiveBackUndone', [{ id, values }]);

@@ -22,10 +22,14 @@ interface Departure {
   beds: number;
 }
 
-function readDepartures({ db, today }: Work, contractId: Id): Promise<Departure[]> {
+function readDepartures({ db }: Work, contractId: Id): Promise<Departure[]> {
   return db
     .selectFrom('contractBeds')
-    .select(['leavesOn', sql<boolean>`leaves_on < ${today}`.as('hasLeft'), countWhere().as('beds')])
+    .select([
+      'leavesOn',
+      sql<boolean>`bool_and(released_at is not null)`.as('hasLeft'),
+      countWhere().as('beds'),
+    ])
     .where('contractId', '=', contractId)
     .where('leavesOn', 'is not', null)
     .groupBy('leavesOn')

@@ -7,6 +7,8 @@ import {
   type Id,
 } from '@housing/domain';
 import { describe, expect, it } from 'vitest';
+import { undoGiveBack as keepBeds } from '../contracts/giveBackBeds';
+import { actingAs } from '../sample/accounts';
 import { newCompany } from '../testing/accounts';
 import { bookingScene, noticesOfKind, type BookingScene } from '../testing/bookingScene';
 import { at, useTestServer } from '../testing/testServer';
@@ -201,6 +203,19 @@ describe('giving beds back', () => {
     expect(history[0]?.text).toBe('Giving back undone. Beds kept: 2.');
     await server.travelTo(at('09-01'));
     expect(await show(id)).toMatchObject({ bedCount: 4, assignedWorkers: 4, leavingBeds: 0 });
+  });
+
+  it('is not undone by a request that began before midnight and lost to the sweep', async () => {
+    const { company, agree, show } = await bookingScene(server);
+    const { id } = await agree({ terms: 3 });
+    await company.call(giveBack, { contractId: id, bedCount: 1 });
+    await server.travelTo(at('07-31 23:59:59'));
+    const slowRequest = actingAs(server.work(), company.caller);
+    await server.travelTo(at('08-01 00:00'));
+    expect((await show(id)).bedCount).toBe(3);
+    await expect(keepBeds(slowRequest, { id })).rejects.toMatchObject({
+      code: 'contractNotGivingBack',
+    });
   });
 
   it("spans contracts, cancels one that is emptied, and never reaches another company's", async () => {
