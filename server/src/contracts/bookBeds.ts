@@ -14,6 +14,7 @@ import { sql } from 'kysely';
 import type { Context, Work } from '../platform/context';
 import { once } from '../platform/idempotency';
 import { notFound, refuse } from '../platform/refusal';
+import { isListed } from '../properties/access';
 import { lockProperties } from '../properties/lockProperties';
 import { priceOn } from '../properties/prices';
 import { findContract } from './contractQueries';
@@ -29,7 +30,7 @@ export async function quoteBooking(
 ): Promise<CallReply<typeof contractCalls.quote>> {
   const property = await work.db
     .selectFrom('properties')
-    .select(['status', 'licenceExpiry'])
+    .select(isListed(work).as('isOpen'))
     .where('id', '=', propertyId)
     .where('status', 'in', ['live', 'suspended'])
     .executeTakeFirstOrThrow(notFound);
@@ -38,9 +39,7 @@ export async function quoteBooking(
     throw refuse('bookingStartOutOfRange', { field: 'startDate', values: range });
   }
   const price = await priceOn(work, propertyId, startDate);
-  if (!price || property.status !== 'live' || property.licenceExpiry <= work.today) {
-    throw refuse('bookingPropertyClosed');
-  }
+  if (!price || !property.isOpen) throw refuse('bookingPropertyClosed');
   return price;
 }
 

@@ -12,6 +12,7 @@ import {
 import { sql, type Expression, type SqlBool } from 'kysely';
 import type { Context, Work } from '../platform/context';
 import { notFound } from '../platform/refusal';
+import { isListed } from '../properties/access';
 import { perBedOn } from './periods';
 
 export type Party = Context<'company' | 'staff'>;
@@ -47,7 +48,7 @@ export async function readContracts(
     .select(['propertyId', 'properties.name as propertyName', 'properties.city'])
     .select([
       'genderDesignation',
-      sql<boolean>`properties.status = 'live' and licence_expiry > ${today}`.as('propertyIsOpen'),
+      isListed({ today }).as('propertyIsOpen'),
       'licenceExpiry',
       perBedOn(today).as('perBedHalalas'),
       perBedOn(addDays(lastDayOfMonth(today), 1)).as('perBedNextMonth'),

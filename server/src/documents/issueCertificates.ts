@@ -1,5 +1,5 @@
 import type { CallReply, certificateCalls, Id } from '@housing/domain';
-import { lockCompanies } from '../accounts/lockCompanies';
+import { lockEmployers } from '../housing/lodgers';
 import type { Context } from '../platform/context';
 import { anyId, tableOf } from '../platform/database/expressions';
 import { once } from '../platform/idempotency';
@@ -9,16 +9,7 @@ type Outcome = CallReply<typeof certificateCalls.issue>;
 
 async function issue(staff: Context<'staff'>, workerIds: Id[]): Promise<Outcome> {
   const { db, today } = staff;
-  const employers = await db
-    .selectFrom('workers')
-    .select('companyId')
-    .distinct()
-    .where('id', '=', anyId(workerIds))
-    .execute();
-  await lockCompanies(
-    staff,
-    employers.map(({ companyId }) => companyId),
-  );
+  await lockEmployers(staff, workerIds);
   const stays = await db
     .selectFrom('assignments')
     .select([

@@ -10,6 +10,8 @@ type Target =
 /** Without a caller, as in the sweep, nobody is recorded as having done it. */
 type Closer = Work & { caller?: { userId: Id } };
 
+export type EndReason = 'moved' | 'released' | 'left' | 'bedGivenBack' | 'contractEnded';
+
 export type Presence = HousingTables['assignments']['presence']['__select__'];
 
 export interface ClosedAssignment {
@@ -33,7 +35,7 @@ function columnOf(target: Target): ['contractId' | 'bedId' | 'workerId', readonl
 export async function closeAssignments(
   { db, now, caller }: Closer,
   target: Target,
-  reason: string,
+  reason: EndReason,
   staying: ReadonlySet<Id> = new Set(),
 ): Promise<ClosedAssignment[]> {
   const [column, ids] = columnOf(target);

@@ -44,6 +44,19 @@ export async function lockCompanyOf(assigner: Assigner, clues: CompanyClues): Pr
   return companyId;
 }
 
+/** For staff who act on the workers of several companies at once. Gives the companies. */
+export async function lockEmployers(work: Work, workerIds: Id[]): Promise<Id[]> {
+  const employers = await work.db
+    .selectFrom('workers')
+    .select('companyId')
+    .distinct()
+    .where('id', '=', anyId(workerIds))
+    .execute();
+  const companyIds = employers.map(({ companyId }) => companyId);
+  await lockCompanies(work, companyIds);
+  return companyIds;
+}
+
 const presentBed = sql<Lodger['bed']>`(
   select json_build_object(
     'id', bed_id::text,

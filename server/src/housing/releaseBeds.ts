@@ -10,7 +10,7 @@ import { anyId } from '../platform/database/expressions';
 import { once } from '../platform/idempotency';
 import { revokeAccess } from '../workers/invites/codes';
 import { nameSkipped } from '../workers/nameSkipped';
-import { closeAssignments } from './closeAssignments';
+import { closeAssignments, type EndReason } from './closeAssignments';
 import { type Assigner, findLodgers, lockCompanyOf, type Lodger, sortOut } from './lodgers';
 
 interface Selection {
@@ -20,7 +20,7 @@ interface Selection {
 async function vacate(
   assigner: Assigner,
   workers: Lodger[],
-  reason: string,
+  reason: EndReason,
 ): Promise<Pick<Release, 'done' | 'bedIds'>> {
   const workerIds = workers.map(({ id }) => id);
   const closed = await closeAssignments(assigner, { workerIds }, reason);

@@ -1,5 +1,12 @@
 import type { Id } from '@housing/domain';
-import { expressionBuilder, type Expression, type Selectable, type SqlBool } from 'kysely';
+import {
+  expressionBuilder,
+  sql,
+  type Expression,
+  type RawBuilder,
+  type Selectable,
+  type SqlBool,
+} from 'kysely';
 import type { Context, Work } from '../platform/context';
 import type { Tables } from '../platform/database/tables';
 import { notFound } from '../platform/refusal';
@@ -9,8 +16,9 @@ export type Viewer = Context<'company' | 'owner' | 'staff'>;
 
 const eb = expressionBuilder<Tables, 'properties'>();
 
-export function isListed({ today }: Work): Expression<SqlBool> {
-  return eb('properties.status', '=', 'live').and('properties.licenceExpiry', '>', today);
+/** It shows in Browse, and takes bookings and renewals. */
+export function isListed({ today }: Pick<Work, 'today'>): RawBuilder<boolean> {
+  return sql`(properties.status = 'live' and properties.licence_expiry > ${today})`;
 }
 
 /** Owners see their own, staff all but drafts, and a company those listed or that it has booked. */

@@ -11,13 +11,13 @@ import {
   type Skipped,
 } from '@housing/domain';
 import { sql } from 'kysely';
-import { lockCompanies } from '../../accounts/lockCompanies';
 import type { Context, Work } from '../../platform/context';
 import { anyId, tableOf } from '../../platform/database/expressions';
 import { once } from '../../platform/idempotency';
 import { refuse } from '../../platform/refusal';
 import { nameSkipped } from '../../workers/nameSkipped';
 import type { Presence } from '../closeAssignments';
+import { lockEmployers } from '../lodgers';
 
 interface Checks {
   type: CheckType;
@@ -34,18 +34,6 @@ interface Stay {
   startDate: Day;
   /** Someone else was still in the bed at the time of the check. */
   bedWasTaken: boolean;
-}
-
-async function lockEmployers(work: Work, workerIds: Id[]): Promise<Id[]> {
-  const employers = await work.db
-    .selectFrom('workers')
-    .select('companyId')
-    .distinct()
-    .where('id', '=', anyId(workerIds))
-    .execute();
-  const companyIds = employers.map(({ companyId }) => companyId);
-  await lockCompanies(work, companyIds);
-  return companyIds;
 }
 
 async function staysOf(
