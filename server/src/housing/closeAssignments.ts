@@ -14,7 +14,7 @@ export type EndReason = 'moved' | 'released' | 'left' | 'bedGivenBack' | 'contra
 
 export type Presence = HousingTables['assignments']['presence']['__select__'];
 
-export interface ClosedAssignment {
+interface ClosedAssignment {
   workerId: Id;
   companyId: Id;
   contractId: Id;

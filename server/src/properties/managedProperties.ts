@@ -32,11 +32,8 @@ const bookedBeds = sql<number>`(
   where property_id = properties.id and is_active
 )`;
 const occupiedBeds = sql<number>`(
-  select coalesce(sum((
-    select count(*) from assignments
-    where contract_id = contracts.id and ended_at is null and presence = 'in'
-  )), 0)::int
-  from contracts where property_id = properties.id and is_active
+  select coalesce(sum(people), 0)::int from contracts join head_counts on contract_id = id
+  where property_id = properties.id and is_active and presence = 'in'
 )`;
 const openRequests = sql<number>`(
   select count(*)::int from maintenance_requests

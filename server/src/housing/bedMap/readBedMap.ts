@@ -1,5 +1,4 @@
 import {
-  bedStatusSchema,
   searchLabelOf,
   type bedMapCalls,
   type BedStatus,
@@ -11,13 +10,14 @@ import {
   type Page,
   type RoomDetail,
 } from '@housing/domain';
-import { sql, type SelectQueryBuilder } from 'kysely';
+import { sql, type RawBuilder, type SelectQueryBuilder } from 'kysely';
 import { z } from 'zod';
 import { isAmong } from '../../platform/database/expressions';
 import { readCursor, toPage } from '../../platform/database/paging';
 import type { Tables } from '../../platform/database/tables';
 import { notFound } from '../../platform/refusal';
-import { bedsByStatus, visibleBeds, type Viewer } from './visibleBeds';
+import type { Presence } from '../closeAssignments';
+import { bedsByStatus, contractsAt, visibleBeds, type Viewer } from './visibleBeds';
 
 function mappedProperties({
   db,
@@ -57,11 +57,30 @@ export async function countBeds(
   { id }: { id: Id },
 ): Promise<Record<BedStatus, number>> {
   await requireMapped(viewer, id);
-  const beds = bedsByStatus(viewer, id);
-  const counts = bedStatusSchema.options.map((status) =>
-    sql<number>`(select count(*)::int from (${beds[status]}) beds)`.as(status),
-  );
-  return viewer.db.selectNoFrom(counts).executeTakeFirstOrThrow();
+  const contracts = contractsAt(viewer, id);
+  const bedsWhere = (condition: RawBuilder<unknown>): RawBuilder<number> =>
+    sql`(select coalesce(sum(bed_count), 0)::int from contracts
+      where id in (${contracts} and ${condition}))`;
+  const people = (presence: Presence): RawBuilder<number> =>
+    sql`(select coalesce(sum(people), 0)::int from head_counts
+      where contract_id = any(array(${contracts} and is_active)) and presence = ${presence})`;
+  const { bedCount, freeBeds, active, ...counts } = await viewer.db
+    .selectFrom('properties')
+    .select(['bedCount', 'freeBeds'])
+    .select([
+      bedsWhere(sql`is_active`).as('active'),
+      bedsWhere(sql`status = 'requested'`).as('held'),
+      people('in').as('occupied'),
+      people('expected').as('notArrived'),
+      people('away').as('onLeave'),
+    ])
+    .where('id', '=', id)
+    .executeTakeFirstOrThrow();
+  const empty = active - counts.occupied - counts.notArrived - counts.onLeave;
+  if (viewer.caller.role === 'company')
+    return { ...counts, free: empty, booked: 0, outOfService: 0 };
+  const outOfService = bedCount - freeBeds - active - counts.held;
+  return { ...counts, free: freeBeds, booked: empty, outOfService };
 }
 
 export async function listRooms(

@@ -54,11 +54,16 @@ export function visibleBeds(
   )`;
 }
 
-/** The same statuses as sets, to count or search a whole property without a lookup for each bed. */
-export function bedsByStatus({ caller }: Viewer, propertyId: Id): Record<BedStatus, IdSet> {
-  const isCompany = caller.role === 'company';
-  const contracts = sql`select id from contracts
-    where property_id = ${propertyId} and ${isCompany ? sql`company_id = ${caller.companyId}` : sql`true`}`;
+/** The contracts at a property that the viewer may see. More conditions may follow with `and`. */
+export function contractsAt({ caller }: Viewer, propertyId: Id): IdSet {
+  const isVisible = caller.role === 'company' ? sql`company_id = ${caller.companyId}` : sql`true`;
+  return sql`select id from contracts where property_id = ${propertyId} and ${isVisible}`;
+}
+
+/** The same statuses as sets, to search a whole property without a lookup for each bed. */
+export function bedsByStatus(viewer: Viewer, propertyId: Id): Record<BedStatus, IdSet> {
+  const isCompany = viewer.caller.role === 'company';
+  const contracts = contractsAt(viewer, propertyId);
   const active = sql<Id>`${contracts} and is_active`;
   const empty = bedsOf(active, isEmptyIn(active));
   const none = sql<Id>`select 0::bigint where false`;

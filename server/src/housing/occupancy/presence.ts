@@ -88,14 +88,15 @@ export async function listCrews(
   { db }: Context<'staff'>,
   { companyId, propertyId }: { companyId: Id; propertyId: Id },
 ): Promise<Reply<'listCrews'>> {
-  const crews = await db
-    .selectFrom('assignments')
-    .select(sql<string | null>`(select crew from workers where id = worker_id)`.as('name'))
-    .select(sumByPresence(sql`1`))
-    .where(isOpenAssignmentOf(companyId))
-    .where('propertyId', '=', propertyId)
-    .groupBy('name')
-    .execute();
+  // A full join is always one pass over each side, never a lookup for each worker.
+  const { rows: crews } = await sql<Reply<'listCrews'>['crews'][number]>`
+    select crew as name, ${sql.join(sumByPresence(sql`1`))}
+    from (select id, crew from workers where company_id = ${companyId}) workers
+    full join (
+      select worker_id, presence from assignments
+      where ${isOpenAssignmentOf(companyId)} and property_id = ${propertyId}
+    ) housed on worker_id = id
+    group by crew having count(presence) > 0`.execute(db);
   return {
     crews: crews.sort((a, b) => (labelOrder(a.name ?? '') < labelOrder(b.name ?? '') ? -1 : 1)),
   };

@@ -17,6 +17,7 @@ import {
   Text,
 } from '@/components';
 import { whereText } from '@/features/properties/components/propertyTexts';
+import { useNoticesAction } from '@/features/notices/useNoticesAction';
 import { useUser } from '@/hooks';
 import { format, t } from '@/i18n';
 import { openMap } from '@/services/openMap';
@@ -62,6 +63,7 @@ export function WorkerHomeScreen(): ReactElement {
       title={name}
       greeting={name}
       subtitle={user.companyName ?? undefined}
+      actions={[useNoticesAction()]}
       onRefresh={query.refetch}
     >
       <QueryView query={query}>
