@@ -118,6 +118,23 @@ test('keeps the upper line of merged headings where the lower one is blank', () 
   );
 });
 
+test('gives a value that is merged down a column to each worker beside it', async () => {
+  const list = [
+    [null, 'Name', 'Iqama', 'Crew'],
+    [null, 'Arif Butt', '2255512575', { value: 'Steel', rowSpan: 3 }],
+    [null, { value: 'Jomar Thapa', rowSpan: 2 }, { value: '2636343332', rowSpan: 2 }, null],
+    [null, null, null, null],
+    [null, 'Omar Ali', '2636343333', null],
+  ];
+  const sheets = [
+    { sheet: 'Cover', data: [['Roster']] },
+    { sheet: 'List', data: [[], ...list] },
+  ];
+  const roster = readRoster(await readFile(await writeXlsxFile(sheets).toBuffer()), 'en');
+  expect(roster.refused).toEqual([]);
+  expect(roster.accepted.map(({ worker }) => worker.crew)).toEqual(['Steel', 'Steel', null]);
+});
+
 test('reads an Arabic name that comes late in a long Windows-1256 file', async () => {
   const lines = [HEADINGS, ...Array<string>(6000).fill(ARIF), 'محمد علي,2636343332,Egypt,'];
   const [sheet] = await readFile(Buffer.from(iconv.encode(lines.join('\r\n'), 'windows-1256')));

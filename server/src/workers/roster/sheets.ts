@@ -5,6 +5,7 @@ import { chardet } from 'jschardet';
 import Papa from 'papaparse';
 import readXlsxFile from 'read-excel-file/node';
 import { cellText, isIdNumber } from './cells';
+import { type MergedColumn, readMergedColumns } from './mergedCells';
 import { tooManyRows, Unreadable } from './unreadable';
 
 export interface Row {
@@ -52,10 +53,25 @@ function refuseEndlessUnpacking(bytes: Buffer): void {
   }
 }
 
+/** A crew or nationality that is merged down a column holds for every worker beside it. */
+function spreadDown(data: unknown[][], merged: MergedColumn[]): unknown[][] {
+  const isWorker = (row: unknown[]): boolean => row.some((it) => isIdNumber(cellText(String(it))));
+  const spread = merged.map(({ column, top, bottom }) => ({
+    column,
+    value: data[top]?.[column],
+    rows: data.slice(top + 1, bottom + 1).filter(isWorker),
+  }));
+  for (const { column, value, rows } of spread) for (const row of rows) row[column] = value;
+  return data;
+}
+
 async function readWorkbook(bytes: Buffer): Promise<Sheet[]> {
   try {
     refuseEndlessUnpacking(bytes);
-    return (await readXlsxFile(bytes)).map(({ sheet, data }) => toSheet(sheet, data));
+    const merged = readMergedColumns(bytes);
+    return (await readXlsxFile(bytes)).map(({ sheet, data }, index) =>
+      toSheet(sheet, spreadDown(data, merged[index] ?? [])),
+    );
   } catch (error) {
     throw error instanceof Unreadable ? error : new Unreadable('rosterDamaged');
   }
