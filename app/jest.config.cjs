@@ -9,7 +9,7 @@ const ES_MODULES = [
   '@?expo',
   '@gorhom',
   '@shopify',
-  '@sentry',
+  '@sentry/react-native',
   '@reduxjs',
   'immer',
   'react-redux',

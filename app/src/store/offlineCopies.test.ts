@@ -1,16 +1,17 @@
-import { requestCalls } from '@housing/domain';
-import { sessionToken } from '@/services/token';
-import { standIn } from '@/testing/standIn';
-import { api } from './api';
-import { openStore } from './createStore';
+import { offlineCopiesSlice } from './offlineCopies';
 
-test('of a long list, only the first page is saved', async () => {
-  sessionToken.save((await standIn.as('staff')).token);
-  const { store } = await openStore([]);
-  const read = { url: `${requestCalls.list.path}?limit=1`, keptOffline: true };
-  const { initiate } = api.endpoints.readPages;
-  await store.dispatch(initiate(read));
-  const { data } = await store.dispatch(initiate(read, { direction: 'forward' }));
-  expect(data?.pages).toHaveLength(2);
-  expect(store.getState().offlineCopies[read.url]).toEqual(data?.pages.slice(0, 1));
+const listRead = (url: string) => ({
+  type: 'api/executeQuery/fulfilled',
+  meta: {
+    requestId: url,
+    requestStatus: 'fulfilled',
+    arg: { endpointName: 'readPages', originalArgs: { url, keptOffline: true } },
+  },
+  payload: { pages: ['first page', 'second page'] },
+});
+
+test('only the first page of the latest 40 lists is saved', () => {
+  const urls = Array.from({ length: 41 }, (_, index) => `/list?search=${index}`);
+  const copies = urls.map(listRead).reduce(offlineCopiesSlice.reducer, {});
+  expect(Object.entries(copies)).toEqual(urls.slice(1).map((url) => [url, ['first page']]));
 });

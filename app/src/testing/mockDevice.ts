@@ -56,6 +56,7 @@ jest.mock('@sentry/react-native', () => ({
 
 jest.mock('expo-font', () => ({ useFonts: () => [true], isLoaded: () => true }));
 jest.mock('react-native-maps', () => ({ __esModule: true, default: 'MapView', Marker: 'Marker' }));
+jest.mock('react-native-svg', () => new Proxy({}, { get: (_, name) => `Svg${String(name)}` }));
 jest.mock('@react-native-community/datetimepicker', () => ({
   __esModule: true,
   default: 'DateTimePicker',
@@ -87,6 +88,15 @@ globalThis.FormData = require('react-native/Libraries/Network/FormData').default
 jest.requireActual('expo/src/winter/FormData').installFormDataPatch(FormData);
 const { Collator, DateTimeFormat, NumberFormat } = Intl;
 Object.assign(globalThis, { Intl: { Collator, DateTimeFormat, NumberFormat } });
+
+// On a phone, timers end with the app. Here, those of the libraries would keep Jest running.
+const timers: NodeJS.Timeout[] = [];
+const tracked =
+  (start: (...values: never[]) => NodeJS.Timeout) =>
+  (...values: never[]) =>
+    timers[timers.push(start(...values)) - 1];
+Object.assign(globalThis, { setTimeout: tracked(setTimeout), setInterval: tracked(setInterval) });
+afterAll(() => timers.forEach(clearTimeout));
 
 configure({ asyncUtilTimeout: 20_000 });
 
