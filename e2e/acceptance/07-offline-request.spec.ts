@@ -29,6 +29,8 @@ test('7. a request made offline with two photos outlasts a restart and a lost re
   await app.tap(t('newRequest.send'));
   await expect(app.text(t('newRequest.queuedHint'))).toBeVisible();
 
+  // The address follows the screen a moment later, and the reload opens what it names.
+  await page.waitForURL('**/Requests');
   await page.reload();
   await app.goTo('Requests');
   await expect(app.text(description)).toBeVisible();
