@@ -1,4 +1,4 @@
-import { bedMapCalls, dashboardCalls, type RoomDetail } from '@housing/domain';
+import { bedMapCalls, dashboardCalls, type RoomDetail, workerCalls } from '@housing/domain';
 import { expect, test } from './support';
 import type { StandIn } from './support/standIn';
 
@@ -20,6 +20,13 @@ test('a manager releases a bed, finds it from the dashboard and assigns it again
 }) => {
   const room = await firstRoomOf(standIn, 'company-small');
   const { label, occupant } = room.beds[0]!;
+  const company = await standIn.as('company-small');
+  const man = await company.call(workerCalls.add, {
+    name: 'Omar Farouk',
+    idNumber: '2987654321',
+    nationality: 'EG',
+    gender: 'male',
+  });
   await app.open('company-small', `Room/${room.id}`);
   await app.tap(t('bedMap.bed', { label }));
   await app.tap(t('bedMap.release'));
@@ -32,11 +39,12 @@ test('a manager releases a bed, finds it from the dashboard and assigns it again
   await app.tap(t('bedMap.status.free'));
   await app.tap(t('housing.freeCount', { count: 1 }));
   await app.tap(t('bedMap.assign'));
+  await expect(app.control(occupant!.name)).toBeVisible();
+  await expect(app.control(man.name)).toHaveCount(0);
   await app.tap(occupant!.name);
   await expect(app.control(t('bedMap.bed', { label }))).toContainText(
     t('bedMap.status.notArrived'),
   );
-  const company = await standIn.as('company-small');
   expect(await company.call(dashboardCalls.show, {})).toMatchObject({ freeBeds: 0 });
 });
 

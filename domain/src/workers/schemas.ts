@@ -47,6 +47,7 @@ export const workerFilterSchema = workerScopeSchema.extend({
   /** Words of a name, part of an ID or phone number, or a room or bed label. */
   search: lineField(0, 100).optional(),
   propertyId: idSchema.optional(),
+  gender: genderSchema.optional(),
   crew: lineField(1, 60).optional(),
   /** Any of these, as when a bus brings several. */
   crews: z.union([lineField(1, 60), z.array(lineField(1, 60)).max(100)]).optional(),

@@ -65,12 +65,13 @@ export async function matchingWorkers(
   viewer: Viewer,
   filter: WorkerFilter,
 ): Promise<{ matching: SelectQueryBuilder<Tables, 'workers', object> }> {
-  const { search, propertyId, crew, crews, status } = filter;
+  const { search, propertyId, gender, crew, crews, status } = filter;
   const companyId = companyInScope(viewer.caller, filter.companyId);
   let matching = viewer.db
     .selectFrom('workers')
     .where('companyId', '=', companyId)
     .where('archivedAt', status === 'left' ? 'is not' : 'is', null);
+  if (gender) matching = matching.where('gender', '=', gender);
   if (crew) matching = matching.where('crew', '=', crew);
   if (crews) matching = matching.where('crew', '=', sql<string>`any(${[crews].flat()}::text[])`);
   if (propertyId) matching = matching.where(hasBed(companyId, sql`property_id = ${propertyId}`));

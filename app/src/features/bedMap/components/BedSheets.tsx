@@ -1,4 +1,4 @@
-import type { MapBed } from '@housing/domain';
+import type { Gender, MapBed } from '@housing/domain';
 import { useState, type ReactElement } from 'react';
 import { ActionRow, ConfirmSheet, Rows, Sheet } from '@/components';
 import { BedPickerSheet, ReleaseSheet } from '@/features/housing';
@@ -92,10 +92,14 @@ function BedMenu(props: BedSheetProps & { onChoose: (step: Step) => void }): Rea
 }
 
 /** What a bed offers. A company's free bed goes straight to choosing its worker. */
-export function BedSheets({ bed, onClose }: BedSheetProps): ReactElement {
+export function BedSheets({
+  bed,
+  gender,
+  onClose,
+}: BedSheetProps & { gender: Gender }): ReactElement {
   const { id, status, contractId, occupant } = bed;
   const [step, setStep] = useState<Step>(status === 'free' && contractId ? 'assign' : 'menu');
-  if (step === 'assign') return <WorkerPickerSheet bed={bed} onClose={onClose} />;
+  if (step === 'assign') return <WorkerPickerSheet bed={bed} gender={gender} onClose={onClose} />;
   if (step === 'replace') return <ReplaceSheet bed={bed} onClose={onClose} />;
   if (step === 'move' && occupant) {
     return <BedPickerSheet worker={{ ...occupant, bed: { bedId: id } }} onClose={onClose} />;

@@ -1,4 +1,4 @@
-import type { MapBed, WorkerRow } from '@housing/domain';
+import type { Gender, MapBed, WorkerRow } from '@housing/domain';
 import { useState, type ReactElement } from 'react';
 import { Chips, ListCard, PagedList, Sheet } from '@/components';
 import { SearchIfLong, useAssignBed } from '@/features/housing';
@@ -9,14 +9,16 @@ import { showToast } from '@/services/toast';
 
 interface WorkerPickerProps {
   bed: MapBed;
+  /** Whom the property houses. */
+  gender: Gender;
   onClose: () => void;
 }
 
 /** Gives an empty bed to someone without one, or moves someone into it. */
-export function WorkerPickerSheet({ bed, onClose }: WorkerPickerProps): ReactElement {
+export function WorkerPickerSheet({ bed, gender, onClose }: WorkerPickerProps): ReactElement {
   const [search, setSearch] = useState('');
   const [status, setStatus] = useState<'noBed' | undefined>('noBed');
-  const workers = useWorkers({ companyId: bed.company?.id, status, search });
+  const workers = useWorkers({ companyId: bed.company?.id, gender, status, search });
   const assign = useAssignBed();
 
   async function choose({ id: workerId, name, bed: present }: WorkerRow): Promise<void> {
@@ -58,7 +60,7 @@ export function WorkerPickerSheet({ bed, onClose }: WorkerPickerProps): ReactEle
         query={workers}
         empty={{
           icon: 'people',
-          title: t(status && !search ? 'housing.allHoused' : 'common.noMatches'),
+          title: t('common.noMatches'),
           hint: status && t('bedMap.nobodyWaitingHint'),
           action: status && { kind: 'tonal', ...showEveryone },
         }}

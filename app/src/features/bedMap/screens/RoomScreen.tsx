@@ -65,7 +65,9 @@ export function RoomScreen({ route: { params } }: ScreenProps<'Room'>): ReactEle
           </>
         )}
       </QueryView>
-      {tapped && <BedSheets bed={tapped} onClose={() => setTapped(undefined)} />}
+      {tapped && room && (
+        <BedSheets bed={tapped} gender={room.gender} onClose={() => setTapped(undefined)} />
+      )}
       {isGivingBack && room && (
         <GiveBackRoomSheet
           roomLabel={room.label}
