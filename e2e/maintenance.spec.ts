@@ -46,7 +46,10 @@ test('staff resolve eight reports of one fault among 80 in four taps, then all t
   await app.tap(t('common.selectAll'));
   await expect(app.text(t('common.selected', { count: 72 }))).toBeVisible();
   await app.tap(t('jobs.resolve'));
+  await app.field(t('jobs.note')).fill('New grout');
+  await app.tap(t('jobs.preset.repaired'));
   await app.tap(t('jobs.preset.cleaned'));
+  await expect(app.field(t('jobs.note'))).toHaveValue(`${t('jobs.preset.cleaned')}\nNew grout`);
   await app.tap(t('jobs.markResolved'));
   await expect(app.text(t('jobs.emptyTitle'))).toBeVisible();
   expect(await waiting()).toBe(0);

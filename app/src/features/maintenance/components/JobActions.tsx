@@ -31,6 +31,8 @@ function ResolveSheet({ jobIds, name, onDone, onClose }: JobSheetProps): ReactEl
     send: ({ note }) => send({ jobIds, note }),
     onSaved: onDone,
   });
+  const lines = form.watch('note').split('\n');
+  const typed = lines.filter((line) => !presets.some(({ value }) => value === line));
   return (
     <Sheet
       title={t('jobs.resolve')}
@@ -41,8 +43,13 @@ function ResolveSheet({ jobIds, name, onDone, onClose }: JobSheetProps): ReactEl
     >
       <Chips
         options={presets}
-        value={form.watch('note')}
-        onChange={(note) => form.reset({ note })}
+        value={lines[0]}
+        onChange={(preset) =>
+          form.reset(
+            { note: [preset, ...typed].join('\n').trim() },
+            { keepDefaultValues: typed.some(Boolean) },
+          )
+        }
       />
       <TextField form={form} name="note" kind="multiline" label={t('jobs.note')} />
     </Sheet>
