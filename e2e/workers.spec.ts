@@ -109,3 +109,31 @@ test('the export imports again unchanged', async ({ app, t }, testInfo) => {
   await expect(app.control(t('roster.tab.unchanged'))).toContainText('650');
   await expect(app.text(t('roster.nothingToDo'))).toBeVisible();
 });
+
+test('"select all" adds up over searches, and never outlives its filter', async ({
+  app,
+  t,
+  standIn,
+  page,
+}) => {
+  const { call } = await standIn.as('company-large');
+  const { items } = await call(workerCalls.list, {});
+  await app.open('company-large', 'Workers');
+  for (const [index, { id, name }] of items.slice(-2).entries()) {
+    await app.field(t('workers.search')).fill((await call(workerCalls.show, { id })).idNumber);
+    await expect(app.text(t('workers.matching', { count: 1 }))).toBeVisible();
+    await expect(app.control(name).first()).toBeVisible();
+    await app.tap(t('common.selectAll'));
+    await expect(app.text(t('common.selected', { count: index + 1 }))).toBeVisible();
+  }
+
+  await app.tap(t('common.clearSearch'));
+  const held = new Promise<Route>(
+    (resolve) => void page.route(`**${workerCalls.listIds.path}*`, resolve),
+  );
+  await app.tap(t('common.selectAll'));
+  await app.tap(t('workers.status.noBed'));
+  await (await held).continue();
+  await expect(app.control(t('common.selectAll'))).toBeEnabled();
+  await expect(app.control(t('housing.release'))).toHaveCount(0);
+});

@@ -21,7 +21,7 @@ export function SelectAll<Filter>(props: SelectAllProps<Filter>): ReactElement {
   const { summary, matchingIds, filter, selection } = props;
   async function selectAll(): Promise<void> {
     const reply = await matchingIds.run(filter);
-    if (reply) selection?.replace(reply.ids);
+    if (reply) selection?.add(reply.ids);
   }
   return (
     <Row>

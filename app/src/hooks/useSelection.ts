@@ -5,25 +5,29 @@ export interface Selection {
   ids: Id[];
   has: (id: Id) => boolean;
   toggle: (id: Id) => void;
-  replace: (ids: Id[]) => void;
+  /** Does nothing if the selection has been cleared since, as while the ids were on their way. */
+  add: (ids: Id[]) => void;
   clear: () => void;
 }
 
 export function useSelection(): Selection {
-  const [chosen, setChosen] = useState(new Set<Id>());
+  const [{ chosen, round }, setState] = useState({ chosen: new Set<Id>(), round: 0 });
   return useMemo(
     () => ({
       ids: [...chosen],
       has: (id) => chosen.has(id),
       toggle: (id) =>
-        setChosen((before) => {
-          const after = new Set(before);
+        setState((before) => {
+          const after = new Set(before.chosen);
           if (!after.delete(id)) after.add(id);
-          return after;
+          return { ...before, chosen: after };
         }),
-      replace: (ids) => setChosen(new Set(ids)),
-      clear: () => setChosen(new Set()),
+      add: (ids) =>
+        setState((before) =>
+          before.round === round ? { round, chosen: new Set([...before.chosen, ...ids]) } : before,
+        ),
+      clear: () => setState((before) => ({ chosen: new Set(), round: before.round + 1 })),
     }),
-    [chosen],
+    [chosen, round],
   );
 }

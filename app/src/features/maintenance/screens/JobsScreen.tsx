@@ -26,7 +26,7 @@ export function JobsScreen({ route: { params } }: ScreenProps<'Jobs'>): ReactEle
 
   async function selectAll(): Promise<void> {
     const matching = await jobIds.run(filter);
-    if (matching) selection.replace(matching.ids);
+    if (matching) selection.add(matching.ids);
   }
 
   const counts = jobs.data?.counts;
