@@ -55,7 +55,12 @@ test('staff check in a bus of 50 from two crews in six taps, and no-shows stay o
   await app.tap(crew('C3'));
   await app.tap(page.getByRole('checkbox', { name: /••.*C3/ }).first());
   await checkIn(2);
+  await app.tap(crew('C3'));
   await app.tap(crew('D4'));
+  for (const nth of [0, 1]) await app.tap(page.getByRole('checkbox', { name: /••.*D4/ }).nth(nth));
+  await app.tap(t('common.selectAll'));
+  await app.tap(crew('C3'));
+  await expect(page.getByRole('checkbox', { name: /••.*C3/ })).not.toBeChecked();
   await checkIn(2);
   expect(await presence()).toMatchObject({ in: 54, notArrived: 1 });
 });

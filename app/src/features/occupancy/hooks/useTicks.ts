@@ -7,6 +7,8 @@ export interface Ticks {
   ids: Id[];
   has: (id: Id) => boolean;
   toggle: (id: Id) => void;
+  /** Ticks those who are listed, when none is. No-shows outside the list stay unticked. */
+  tickListed: () => void;
   /** Starts afresh with everyone ticked, or no one. */
   reset: (everyone: boolean) => void;
   /** After the action. No-shows stay unticked, so that the next bus does not check them in. */
@@ -29,6 +31,7 @@ export function useTicks(listedIds: Id[] | undefined, startsWithEveryone: boolea
     ids: isEveryone ? (listedIds ?? []).filter(has) : exceptions.ids,
     has,
     toggle: exceptions.toggle,
+    tickListed: () => (isEveryone ? listedIds?.forEach(exceptions.toggle) : reset(true)),
     reset,
     settle() {
       if (!isEveryone || !startsWithEveryone) reset(false);

@@ -90,7 +90,7 @@ export function RollCallScreen({ route: { params } }: ScreenProps<'RollCall'>): 
                   kind="text"
                   small
                   label={t(isAnyTicked ? 'common.clearSelection' : 'common.selectAll')}
-                  onPress={() => ticks.reset(!isAnyTicked)}
+                  onPress={isAnyTicked ? () => ticks.reset(false) : ticks.tickListed}
                 />
               </Row>
             </>
