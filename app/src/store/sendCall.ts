@@ -12,7 +12,7 @@ export type SendInput<C extends Call> = CallInput<C> &
 export type SendReply<C extends Call> = C['reply'] extends 'file' ? ArrayBuffer : CallReply<C>;
 
 export interface SendOptions {
-  /** For a write that must keep its key across restarts. */
+  /** For a write in the background, which must keep its key across restarts. */
   idempotencyKey?: string;
   /** False for a POST that only computes. GETs, downloads and dry runs are known not to. */
   changesData?: boolean;
@@ -45,6 +45,8 @@ export function sendCall<C extends Call>(
     const outcome = await requestInSession(config, dispatch);
     if (isAnswered(outcome.failure)) {
       unansweredKeys.delete(intent);
+      // The user has moved on, so the same input again is a new wish, which a replay would ignore.
+      if (changesData && !outcome.failure && !idempotencyKey) unansweredKeys.clear();
       // A refusal refreshes too: it often means that the screen was out of date.
       if (changesData) dispatch(api.util.invalidateTags(EVERYTHING));
     }

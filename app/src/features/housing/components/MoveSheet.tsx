@@ -10,7 +10,7 @@ export function MoveSheet({ workerIds, ...exits }: SelectionSheetProps): ReactEl
   const move = useMoveWorkers();
   const [chosenId, setChosenId] = useState<Id>();
   const [first, second] = vacancies.data?.items ?? [];
-  const propertyId = second ? chosenId : first?.id;
+  const propertyId = chosenId ?? (second ? undefined : first?.id);
   const [result, setResult] = useState<Bulk>();
   const title = t('housing.moveToProperty');
   if (result) {
@@ -18,7 +18,10 @@ export function MoveSheet({ workerIds, ...exits }: SelectionSheetProps): ReactEl
   }
 
   async function confirm(): Promise<void> {
-    if (propertyId) setResult((await move.send({ workerIds, propertyId })).data);
+    if (!propertyId) return;
+    // A retry must go to the same place, though a lost reply may have changed which has beds.
+    setChosenId(propertyId);
+    setResult((await move.send({ workerIds, propertyId })).data);
   }
 
   return (

@@ -44,7 +44,10 @@ function sendPhoto({ key, photos: [photo, ...rest] }: UnsentRequest, id: Id): St
     const file = photo && (await shelvedPhoto(photo.name));
     if (file) {
       const input = { id, position: photo.position, file };
-      const { failure } = await dispatch(sendCall(requestCalls.addPhoto, input));
+      const idempotencyKey = `${key}-${photo.position}`;
+      const { failure } = await dispatch(
+        sendCall(requestCalls.addPhoto, input, { idempotencyKey }),
+      );
       if (failure) return dispatch(noteFailure(key, failure));
       await discardPhoto(photo.name);
     }
