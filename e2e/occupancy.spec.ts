@@ -34,7 +34,8 @@ test('staff check in a bus of 50 from two crews in six taps, and no-shows stay o
   standIn,
   page,
 }) => {
-  const { campName, presence } = await expectCrews(standIn, { A1: 30, B2: 20, C3: 3, D4: 2 });
+  const sizes = { A1: 30, B2: 20, B3: 1, B4: 1, B5: 1, C3: 3, D4: 2 };
+  const { campName, presence } = await expectCrews(standIn, sizes);
   const crew = (name: string) =>
     page.getByRole('group', { name: t('workers.field.crew') }).getByRole('checkbox', { name });
   async function checkIn(number: number) {
@@ -46,11 +47,12 @@ test('staff check in a bus of 50 from two crews in six taps, and no-shows stay o
   await app.open('staff');
   await app.goTo('CheckInDesk');
   await app.tap(new RegExp(campName));
+  await expect(crew('D4')).toBeAttached();
   await app.tap(crew('A1'));
   await app.tap(crew('B2'));
   await checkIn(50);
   expect(app.taps).toBe(6);
-  expect(await presence()).toMatchObject({ in: 50, notArrived: 5 });
+  expect(await presence()).toMatchObject({ in: 50, notArrived: 8 });
 
   await app.tap(crew('C3'));
   await app.tap(page.getByRole('checkbox', { name: /••.*C3/ }).first());
@@ -62,7 +64,7 @@ test('staff check in a bus of 50 from two crews in six taps, and no-shows stay o
   await app.tap(crew('C3'));
   await expect(page.getByRole('checkbox', { name: /••.*C3/ })).not.toBeChecked();
   await checkIn(2);
-  expect(await presence()).toMatchObject({ in: 54, notArrived: 1 });
+  expect(await presence()).toMatchObject({ in: 54, notArrived: 4 });
 });
 
 test('the tracker shows a new check-out by itself', async ({ app, standIn, page }) => {

@@ -1,4 +1,4 @@
-import type { PropsWithChildren, ReactElement } from 'react';
+import { useDeferredValue, type PropsWithChildren, type ReactElement } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { format } from '@/i18n';
 import { colors, radius, space } from '@/theme';
@@ -95,14 +95,18 @@ interface ToggleChipsProps<Value> extends Pick<ChipsProps<Value>, 'options' | 'l
   wraps?: boolean;
 }
 
+/** Enough to fill a phone's line. A camp's hundred other crews are drawn behind the first frame. */
+const FIRST_CHIPS = 5;
+
 /** Any number of choices, on one line that scrolls. */
 export function ToggleChips<Value>(props: ToggleChipsProps<Value>): ReactElement {
   const { options, values, onChange, label, wraps } = props;
+  const drawn = useDeferredValue(Infinity, wraps ? Infinity : FIRST_CHIPS);
   const toggle = (own: Value): void =>
     onChange(values.includes(own) ? values.filter((other) => other !== own) : [...values, own]);
   const chips = (
     <View role="group" aria-label={label} style={styles.group}>
-      {options.map(({ value: own, ...option }) => (
+      {options.slice(0, drawn).map(({ value: own, ...option }) => (
         <Chip
           key={String(own)}
           {...option}

@@ -25,9 +25,10 @@ export function RollCallScreen({ route: { params } }: ScreenProps<'RollCall'>): 
   const hasBeds = status !== 'noBed';
   const listed = { status, search, companyId, ...(hasBeds && { propertyId, crews: filter.crews }) };
   const list = useWorkers(listed);
-  const listedIds = useWorkerIds(listed);
+  // These two read the whole company, so the first rows go ahead of them.
+  const listedIds = useWorkerIds(list.data ? listed : null);
+  const withoutBed = useWorkerCounts(list.data ? { companyId } : null).data?.statuses.noBed ?? 0;
   const crews = useCrews({ companyId, propertyId }).data?.crews;
-  const withoutBed = useWorkerCounts({ companyId }).data?.statuses.noBed ?? 0;
   const ticks = useTicks(listedIds.data?.ids, startsTicked(filter));
   const total = list.data?.total ?? 0;
   const isAnyTicked = ticks.ids.length > 0;
