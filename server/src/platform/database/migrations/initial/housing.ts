@@ -18,7 +18,8 @@ create table assignments (
   foreign key (contract_id, company_id, property_id)
     references contracts (id, company_id, property_id),
   foreign key (contract_id, bed_id) references contract_beds
-);
+-- Room on each page lets a check-in rewrite its rows without touching an index.
+) with (fillfactor = 50);
 -- Open rows collide on their nulls, and ended ones differ by id. Partial indexes would say the same,
 -- but once they have looked empty the planner scans a whole one for each bed or worker it looks up.
 create unique index one_assignment_per_bed
