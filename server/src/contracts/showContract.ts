@@ -90,10 +90,9 @@ export async function showContract(context: Party, { id }: { id: Id }): Promise<
   const departures = await readDepartures(context, id);
   const periods = await readPeriods(context, contract, departures);
   const { assignedWorkers } = await context.db
-    .selectFrom('assignments')
-    .select(countWhere().as('assignedWorkers'))
+    .selectFrom('headCounts')
+    .select(sql<number>`coalesce(sum(people), 0)::int`.as('assignedWorkers'))
     .where('contractId', '=', id)
-    .where('endedAt', 'is', null)
     .executeTakeFirstOrThrow();
   const actions = actionsOpenTo(context.caller.role, contract);
   const leaving = departures.filter(({ hasLeft }) => !hasLeft);

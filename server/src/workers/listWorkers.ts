@@ -15,7 +15,7 @@ import type { Context } from '../platform/context';
 import { countWhere } from '../platform/database/expressions';
 import { readCursor, toPage } from '../platform/database/paging';
 import { matchingWorkers } from './matchingWorkers';
-import { companyInScope, statusOfAssignment, workerColumns } from './workerQueries';
+import { companyInScope, headCountsOf, statusOfAssignment, workerColumns } from './workerQueries';
 
 type Viewer = Context<'company' | 'staff'>;
 
@@ -26,7 +26,7 @@ export async function listWorkers(
   input: WorkerFilter & PageInput,
 ): Promise<CallReply<typeof workerCalls.list>> {
   const after = readCursor(input, cursorSchema);
-  const { matching } = await matchingWorkers(viewer, input);
+  const { matching, count } = await matchingWorkers(viewer, input);
   const remaining = after
     ? matching.where(sql<boolean>`(search_name, id) > (${after[0]}, ${after[1]})`)
     : matching;
@@ -44,10 +44,7 @@ export async function listWorkers(
     .execute();
   const page = toPage(rows, input, ({ searchName, id }) => [searchName, id]);
   if (!after && !page.next) return { ...page, total: rows.length };
-  return {
-    ...page,
-    ...(await matching.select(countWhere().as('total')).executeTakeFirstOrThrow()),
-  };
+  return { ...page, ...(await count()) };
 }
 
 export async function listWorkerIds(viewer: Viewer, filter: WorkerFilter): Promise<{ ids: Id[] }> {
@@ -75,12 +72,9 @@ export async function countWorkers(
     .where('companyId', '=', companyId)
     .groupBy(['crew', 'left'])
     .execute();
-  const housed = await db
-    .selectFrom('headCounts')
-    .innerJoin('contracts', 'contracts.id', 'contractId')
+  const housed = await headCountsOf(db, companyId)
     .select(['propertyId', statusOfAssignment.as('status'), 'people as count'])
     .select(sql<string>`(select name from properties where id = property_id)`.as('name'))
-    .where('companyId', '=', companyId)
     .where('people', '>', 0)
     .execute();
 

@@ -1,16 +1,25 @@
 import { type Id, searchLabelOf, tidyCode, type WorkerFilter } from '@housing/domain';
 import { type RawBuilder, type SelectQueryBuilder, sql } from 'kysely';
 import type { Context } from '../platform/context';
-import { anyId, isAmong } from '../platform/database/expressions';
+import { anyId, countWhere, isAmong } from '../platform/database/expressions';
 import type { Tables } from '../platform/database/tables';
 import { searchNameOf } from './storeWorkers';
-import { companyInScope, isOpenAssignmentOf, PRESENCE_OF_STATUS } from './workerQueries';
+import {
+  companyInScope,
+  headCountsOf,
+  isOpenAssignmentOf,
+  PRESENCE_OF_STATUS,
+} from './workerQueries';
 
 type Viewer = Context<'company' | 'staff'>;
 type Condition = RawBuilder<boolean>;
 
 /** Fewer digits than this would match a good share of all ID and phone numbers. */
 const MIN_DIGITS = 4;
+
+function allOf(conditions: Condition[]): Condition {
+  return sql`(${sql.join(conditions, sql` and `)})`;
+}
 
 function hasBed(companyId: Id, condition: Condition = sql`true`): Condition {
   const housed = sql<Id>`
@@ -21,10 +30,7 @@ function hasBed(companyId: Id, condition: Condition = sql`true`): Condition {
 /** For a row of `workers`: the name holds every word of the search, in any order. */
 export function isNamed(search: string): Condition {
   const words = searchNameOf(search).split(' ');
-  return sql`(${sql.join(
-    words.map((word) => sql`strpos(search_name, ${word}) > 0`),
-    sql` and `,
-  )})`;
+  return allOf(words.map((word) => sql`strpos(search_name, ${word}) > 0`));
 }
 
 /** The rooms with exactly this label or, where there are none, those whose label holds it. */
@@ -60,25 +66,35 @@ async function matchesSearch(viewer: Viewer, companyId: Id, search: string): Pro
   return sql`(${sql.join(ways, sql` or `)})`;
 }
 
+interface Matches {
+  matching: SelectQueryBuilder<Tables, 'workers', object>;
+  count: () => Promise<{ total: number }>;
+}
+
 /** The one definition of "matching", for the list, its count, "select all" and the export. */
-export async function matchingWorkers(
-  viewer: Viewer,
-  filter: WorkerFilter,
-): Promise<{ matching: SelectQueryBuilder<Tables, 'workers', object> }> {
+export async function matchingWorkers(viewer: Viewer, filter: WorkerFilter): Promise<Matches> {
   const { search, propertyId, gender, crew, crews, status } = filter;
   const companyId = companyInScope(viewer.caller, filter.companyId);
-  let matching = viewer.db
-    .selectFrom('workers')
-    .where('companyId', '=', companyId)
-    .where('archivedAt', status === 'left' ? 'is not' : 'is', null);
-  if (gender) matching = matching.where('gender', '=', gender);
-  if (crew) matching = matching.where('crew', '=', crew);
-  if (crews) matching = matching.where('crew', '=', sql<string>`any(${[crews].flat()}::text[])`);
-  if (propertyId) matching = matching.where(hasBed(companyId, sql`property_id = ${propertyId}`));
-  if (status === 'noBed') matching = matching.where(sql<boolean>`not (${hasBed(companyId)})`);
-  else if (status && status !== 'left') {
-    matching = matching.where(hasBed(companyId, sql`presence = ${PRESENCE_OF_STATUS[status]}`));
-  }
-  if (search) matching = matching.where(await matchesSearch(viewer, companyId, search));
-  return { matching };
+  const ofWorker: Condition[] = [];
+  const ofBed: Condition[] = [];
+  if (gender) ofWorker.push(sql`gender = ${gender}`);
+  if (crew) ofWorker.push(sql`crew = ${crew}`);
+  if (crews) ofWorker.push(sql`crew = any(${[crews].flat()}::text[])`);
+  if (search) ofWorker.push(await matchesSearch(viewer, companyId, search));
+  if (propertyId) ofBed.push(sql`property_id = ${propertyId}`);
+  if (status === 'left') ofWorker.push(sql`archived_at is not null`);
+  else if (status === 'noBed') ofWorker.push(sql`not ${hasBed(companyId)}`);
+  else if (status) ofBed.push(sql`presence = ${PRESENCE_OF_STATUS[status]}`);
+
+  let matching = viewer.db.selectFrom('workers').where('companyId', '=', companyId);
+  if (status !== 'left') matching = matching.where('archivedAt', 'is', null);
+  if (ofWorker.length > 0) matching = matching.where(allOf(ofWorker));
+  if (ofBed.length > 0) matching = matching.where(hasBed(companyId, allOf(ofBed)));
+  const isTallied = ofBed.length > 0 && ofWorker.length === 0;
+  const counting = isTallied
+    ? headCountsOf(viewer.db, companyId)
+        .where(allOf(ofBed))
+        .select(sql<number>`coalesce(sum(people), 0)::int`.as('total'))
+    : matching.select(countWhere().as('total'));
+  return { matching, count: () => counting.executeTakeFirstOrThrow() };
 }

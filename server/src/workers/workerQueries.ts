@@ -1,6 +1,7 @@
 import type { Day, Id, WorkerRow, WorkerStatus } from '@housing/domain';
-import { type RawBuilder, sql } from 'kysely';
+import { type RawBuilder, type SelectQueryBuilder, sql } from 'kysely';
 import type { Caller } from '../platform/context';
+import type { Db, Tables } from '../platform/database/tables';
 import { refuse } from '../platform/refusal';
 
 /** The company whose workers are asked for: a manager's own, or the one that staff name. */
@@ -17,6 +18,17 @@ export function isOpenAssignmentOf(companyId: Id): RawBuilder<boolean> {
   return sql`assignments.ended_at is null and assignments.contract_id = any(array(
     select id from contracts where company_id = ${companyId} and is_active
   ))`;
+}
+
+/** The same rows, already counted by contract and presence. */
+export function headCountsOf(
+  db: Db,
+  companyId: Id,
+): SelectQueryBuilder<Tables, 'headCounts' | 'contracts', object> {
+  return db
+    .selectFrom('headCounts')
+    .innerJoin('contracts', 'contracts.id', 'contractId')
+    .where('companyId', '=', companyId);
 }
 
 /** For a row of `assignments`. */

@@ -12,7 +12,7 @@ import {
 } from '@housing/domain';
 import { sql, type RawBuilder, type SelectQueryBuilder } from 'kysely';
 import { z } from 'zod';
-import { isAmong } from '../../platform/database/expressions';
+import { type IdSet, isAmong } from '../../platform/database/expressions';
 import { readCursor, toPage } from '../../platform/database/paging';
 import type { Tables } from '../../platform/database/tables';
 import { notFound } from '../../platform/refusal';
@@ -83,16 +83,17 @@ export async function countBeds(
   return { ...counts, free: freeBeds, booked: empty, outOfService };
 }
 
+function hasBedAmong(beds: IdSet): RawBuilder<boolean> {
+  return isAmong('rooms.id', sql`select room_id from beds where id = any(array(${beds}))`);
+}
+
 export async function listRooms(
   viewer: Viewer,
   input: CheckedInput<typeof bedMapCalls.listRooms>,
 ): Promise<Page<MapRoom>> {
   const { id, status, search = '', limit } = input;
   await requireMapped(viewer, id);
-  const hasStatus = status
-    ? sql`(select bool_or(${isAmong('beds.id', bedsByStatus(viewer, id)[status])})
-        from beds where room_id = rooms.id)`
-    : sql`true`;
+  const hasStatus = status ? hasBedAmong(bedsByStatus(viewer, id)[status]) : sql`true`;
   const { rows } = await sql<MapRoom & { position: number }>`
     select rooms.id, label, position, bed_count, statuses
     from (

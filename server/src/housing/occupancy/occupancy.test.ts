@@ -6,6 +6,7 @@ import {
   dashboardCalls,
   type Id,
   occupancyCalls,
+  workerCalls,
 } from '@housing/domain';
 import readXlsxFile from 'read-excel-file/node';
 import { beforeEach, expect, it } from 'vitest';
@@ -212,6 +213,27 @@ it('puts those with people expected first at the desk, and counts their crews', 
     companyId: company.caller.companyId,
   });
   expect(crews).toEqual([{ name: 'Steel', in: 3, onLeave: 1, notArrived: 1 }]);
+});
+
+it('totals a roll call that runs past its first page, however it is filtered', async () => {
+  await house(5, {}, await newCompany(server), 'Steel');
+  const steel = await house(9, {}, company, 'Steel');
+  const drivers = await house(4, {}, company, 'Drivers');
+  const elsewhere = await house(3, { propertyId: await liveProperty(server, { rooms: [3] }) });
+  await addWorkers(server, company, 2);
+  await record('in', [...steel.workerIds.slice(2), ...drivers.workerIds, ...elsewhere.workerIds]);
+  await record('out', steel.workerIds.slice(2, 5));
+  await company.call(assignmentCalls.release, { workerIds: drivers.workerIds.slice(3) });
+
+  const total = async (filter: object) =>
+    (await company.call(workerCalls.list, { ...filter, limit: 1 })).total;
+  expect(await total({ propertyId })).toBe(12);
+  expect(await total({ status: 'in' })).toBe(10);
+  expect(await total({ status: 'in', propertyId })).toBe(7);
+  expect(await total({ status: 'in', propertyId, crews: ['Steel'] })).toBe(4);
+  expect(await total({ status: 'onLeave' })).toBe(3);
+  expect(await total({ status: 'notArrived' })).toBe(2);
+  expect(await total({ status: 'noBed' })).toBe(3);
 });
 
 it("exports in Riyadh time, with a manager's text kept as text", async () => {
