@@ -3,6 +3,7 @@ import os from 'node:os';
 import path from 'node:path';
 import { instantField, type Instant } from '@housing/domain';
 import { z } from 'zod';
+import { stopBackgroundTasks } from '../platform/background/backgroundTasks';
 import type { Database } from '../platform/database/connect';
 import type { Message } from '../platform/senders/sender';
 import { createService, type Service } from '../runtime/createService';
@@ -55,6 +56,7 @@ export async function createStandIn(
     },
     async close() {
       await service.http.close();
+      await stopBackgroundTasks();
       await database.close();
       await fs.rm(filesFolder, { recursive: true, force: true });
     },

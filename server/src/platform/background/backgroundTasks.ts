@@ -1,4 +1,3 @@
-import type { ChildProcess } from 'node:child_process';
 import { createRequire } from 'node:module';
 import { fileURLToPath, pathToFileURL } from 'node:url';
 import workerpool from 'workerpool';
@@ -60,16 +59,6 @@ function poolFor(settings: Settings): workerpool.Pool {
   return pool;
 }
 
-/** Children keep this process alive only while they work. The pool has no option for that. */
-function holdWhileWorking(pool: workerpool.Pool): void {
-  const { activeTasks, pendingTasks } = pool.stats();
-  const hold = activeTasks + pendingTasks > 0 ? 'ref' : 'unref';
-  for (const { worker } of (pool as unknown as { workers: { worker?: ChildProcess }[] }).workers) {
-    worker?.[hold]();
-    worker?.channel?.[hold]();
-  }
-}
-
 function passedLimit(error: unknown): boolean {
   const wasKilled =
     error instanceof workerpool.TerminateError && /`SIG(KILL|ABRT)`/.test(error.message);
@@ -79,14 +68,10 @@ function passedLimit(error: unknown): boolean {
 async function execute(settings: Settings, name: string, values: unknown[]): Promise<never> {
   const pool = poolFor(settings);
   if (pool.stats().pendingTasks >= MAX_WAITING_TASKS) throw new TaskStopped('queueFull');
-  const running = pool.exec(name, values).timeout(settings.maxSeconds * 1000);
-  holdWhileWorking(pool);
   try {
-    return (await running) as never;
+    return (await pool.exec(name, values).timeout(settings.maxSeconds * 1000)) as never;
   } catch (error) {
     throw passedLimit(error) ? new TaskStopped('overLimit') : error;
-  } finally {
-    holdWhileWorking(pool);
   }
 }
 
@@ -98,7 +83,7 @@ export function backgroundTasks<Served extends Tasks>(settings: Settings): Backg
   };
 }
 
-/** Ends every child now. A later task starts a new one. */
+/** Ends every child, which would keep this process alive. A later task starts a new one. */
 export async function stopBackgroundTasks(): Promise<void> {
   const stopping = [...pools.values()].map((pool) => pool.terminate(true));
   pools.clear();
