@@ -33,6 +33,11 @@ export default async function buildServer() {
     format: 'esm',
     target: 'node20',
     external: Object.keys(dependencies),
+    define: {
+      'process.env.EXPO_PUBLIC_SENTRY_DSN': JSON.stringify(
+        process.env.EXPO_PUBLIC_SENTRY_DSN ?? '',
+      ),
+    },
     logLevel: 'warning',
   });
 }

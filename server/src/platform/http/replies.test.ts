@@ -2,7 +2,7 @@ import fs from 'node:fs/promises';
 import path from 'node:path';
 import { gzipSync } from 'node:zlib';
 import { accountCalls, occupancyCalls, workerCalls } from '@housing/domain';
-import { describe, expect, it } from 'vitest';
+import { describe, expect, it, vi } from 'vitest';
 import { newCompany } from '../../testing/accounts';
 import { Client } from '../../testing/client';
 import { otherService } from '../../testing/otherService';
@@ -75,6 +75,20 @@ it('serves the web app compressed, keeping hashed files for a year and its page 
   expect(headers.get('content-encoding')).toBe('gzip');
   expect(headers.get('cache-control')).toBe('public, max-age=31536000, immutable');
   expect((await fetch(`${url}/app/old-${script}`)).status).toBe(404);
+});
+
+it.each([
+  ['', "connect-src 'self' data: blob:;"],
+  [
+    'https://key@errors.example.com/7',
+    "connect-src 'self' data: blob: https://errors.example.com;",
+  ],
+])('lets a web app built with the DSN "%s" reach only itself and that', async (dsn, policy) => {
+  vi.stubEnv('EXPO_PUBLIC_SENTRY_DSN', dsn);
+  await fs.writeFile(path.join(server.filesFolder, 'index.html'), 'the page');
+  const { url } = (await otherService(server, { webFolder: server.filesFolder })).visitor;
+  const { headers } = await fetch(`${url}/app/`);
+  expect(`${headers.get('content-security-policy')};`).toContain(policy);
 });
 
 it('logs each request and fault without anything that the caller sent', async () => {

@@ -11,13 +11,19 @@ function cachingOf(file: string): string {
   return file.endsWith('.ico') ? 'public, max-age=86400' : 'no-cache';
 }
 
+/** The build writes this variable into the server as it does into the app. */
+function crashReportOrigins(): string[] {
+  const dsn = process.env.EXPO_PUBLIC_SENTRY_DSN;
+  return dsn ? [new URL(dsn).origin] : [];
+}
+
 async function servePages(web: FastifyInstance, root: string): Promise<void> {
   await web.register(helmet, {
     contentSecurityPolicy: {
       directives: {
         // Photos are fetched with the bearer header and shown from memory.
         imgSrc: ["'self'", 'data:', 'blob:'],
-        connectSrc: ["'self'", 'data:', 'blob:'],
+        connectSrc: ["'self'", 'data:', 'blob:', ...crashReportOrigins()],
         // The demo is plain HTTP; in production the proxy in front decides.
         upgradeInsecureRequests: null,
       },
