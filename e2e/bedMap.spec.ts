@@ -95,3 +95,22 @@ test('a chosen bed is given back from its room, and kept after all', async ({
   await app.tap(t('contracts.keepBeds'));
   await expect.poll(leavingLabels).toEqual([]);
 });
+
+test('the bed map and a room that was opened are still there offline, after a restart', async ({
+  app,
+  t,
+  standIn,
+  page,
+}) => {
+  const room = await firstRoomOf(standIn, 'company-large');
+  const { name } = room.beds.find(({ occupant }) => occupant)!.occupant!;
+  const tile = page.getByRole('button', { name: t('housing.room', { room: room.label }) });
+  await app.open('company-large', 'BedMap');
+  await app.tap(tile);
+  await page.waitForFunction((name) => JSON.stringify(localStorage).includes(name), name);
+  await app.setOffline(true);
+  await page.goto(`${standIn.url}/app/BedMap`);
+  await app.tap(tile);
+  await expect(app.text(name)).toBeVisible();
+  await expect(app.text(t('common.lastUpdated', { time: '' }))).toBeVisible();
+});

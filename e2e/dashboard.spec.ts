@@ -15,6 +15,19 @@ test('the dashboard keeps its figures offline, across a restart', async ({ app, 
   await expect(booked).toBeVisible();
 });
 
+test('saved figures give their age when a proxy answers in place of the server', async ({
+  app,
+  t,
+  page,
+}) => {
+  await app.open('company-large');
+  await page.waitForFunction(() => JSON.stringify(localStorage).includes('bookedBeds'));
+  await page.route('**/dashboard', (route) => route.fulfill({ status: 502 }));
+  await page.reload();
+  await expect(page.getByRole('alert')).toContainText(t('common.lastUpdated', { time: '20' }));
+  await expect(page.getByRole('group', { name: `${t('dashboard.booked')}: 650` })).toBeVisible();
+});
+
 test('each line that needs attention leads to its fix in one tap', async ({ app, t, standIn }) => {
   const company = await standIn.as('company-large');
   const { items } = await company.call(contractCalls.list, { status: 'current' });

@@ -1,4 +1,5 @@
 import { useContext, useEffect, type ReactElement, type ReactNode } from 'react';
+import { format, t } from '@/i18n';
 import type { Query } from '@/store';
 import { ReportUpdatedAt } from './ConnectionBanner';
 import { ErrorStrip } from './Feedback';
@@ -9,8 +10,10 @@ export function QueryFailure({ query }: { query: Query<unknown> }): ReactElement
   const { data, failure, updatedAt, isFetching, refetch } = query;
   const report = useContext(ReportUpdatedAt);
   useEffect(() => report?.(updatedAt), [report, updatedAt]);
-  if (failure?.kind === 'unreachable' && data !== undefined) return null;
-  return <ErrorStrip message={failure?.message} onRetry={refetch} isRetrying={isFetching} />;
+  if (!failure || (failure.kind === 'unreachable' && data !== undefined)) return null;
+  const age = updatedAt && t('common.lastUpdated', { time: format.instant(updatedAt) });
+  const message = age ? `${failure.message}\n${age}` : failure.message;
+  return <ErrorStrip message={message} onRetry={refetch} isRetrying={isFetching} />;
 }
 
 interface QueryViewProps<Data> {

@@ -1,4 +1,5 @@
 export * from './mutations';
+export { COPIES_PER_CALL } from './offlineCopies';
 export * from './queries';
 export * from './readAhead';
 export * from './sendCall';

@@ -10,8 +10,9 @@ const listRead = (url: string) => ({
   payload: { pages: ['first page', 'second page'] },
 });
 
-test('only the first page of the latest 40 lists is saved', () => {
-  const urls = Array.from({ length: 41 }, (_, index) => `/list?search=${index}`);
-  const copies = urls.map(listRead).reduce(offlineCopiesSlice.reducer, {});
-  expect(Object.entries(copies)).toEqual(urls.slice(1).map((url) => [url, ['first page']]));
+test("a call keeps the first page of its latest 10 lists, and pushes out no other's", () => {
+  const rooms = Array.from({ length: 50 }, (_, id) => `/properties/${id}/rooms?search=a${id}`);
+  const copies = ['/requests', ...rooms].map(listRead).reduce(offlineCopiesSlice.reducer, {});
+  const kept = ['/requests', ...rooms.slice(40)];
+  expect(Object.entries(copies)).toEqual(kept.map((url) => [url, ['first page']]));
 });

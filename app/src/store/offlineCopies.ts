@@ -2,16 +2,25 @@ import { createSlice, isAnyOf } from '@reduxjs/toolkit';
 import { api, type Dated } from './api';
 import { sessionExpired } from './session';
 
-/** Android cannot read back more than 2 MB of saved state, so a list keeps its first page only. */
-const MAX_COPIES = 40;
+/**
+ * Android cannot read back more than 2 MB of saved state, so a list keeps its first page only. Each
+ * call has its own share, or looking through rooms would push the dashboard out.
+ */
+export const COPIES_PER_CALL = 10;
 const { read, readPages } = api.endpoints;
 
 /** The last replies to the reads that are kept offline, by URL, oldest first. */
 type OfflineCopies = Record<string, Dated[]>;
 
+function callOf(url: string): string {
+  return url.replace(/\?.*|\d+/g, '');
+}
+
 function withCopy(copies: OfflineCopies, url: string, pages: Dated[] | null): OfflineCopies {
   const others = Object.entries(copies).filter(([other]) => other !== url);
-  return Object.fromEntries(pages ? [...others, [url, pages]].slice(-MAX_COPIES) : others);
+  if (!pages) return Object.fromEntries(others);
+  const surplus = others.filter(([other]) => callOf(other) === callOf(url)).at(-COPIES_PER_CALL);
+  return Object.fromEntries([...others.filter((copy) => copy !== surplus), [url, pages]]);
 }
 
 export const offlineCopiesSlice = createSlice({

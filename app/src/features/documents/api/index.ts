@@ -1,7 +1,7 @@
 import { certificateCalls, documentCalls } from '@housing/domain';
 import { defineDownload, defineMutation, definePagedQuery, defineQuery } from '@/store';
 
-export const useCertificates = definePagedQuery(certificateCalls.list);
+export const useCertificates = definePagedQuery(certificateCalls.list, { keptOffline: true });
 export const useCertificateIds = defineMutation(certificateCalls.listIds);
 export const useNeeding = definePagedQuery(certificateCalls.listNeeding);
 export const useNeedingIds = defineMutation(certificateCalls.listNeedingIds);

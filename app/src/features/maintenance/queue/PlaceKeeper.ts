@@ -1,10 +1,7 @@
 import { requestCalls } from '@housing/domain';
 import { useEffect } from 'react';
 import { useUser } from '@/hooks';
-import { readAhead, useAppDispatch } from '@/store';
-
-/** Leaves room among the device's saved replies for the dashboard and the bed map. */
-const MOST_KEPT_PLACES = 10;
+import { COPIES_PER_CALL, readAhead, useAppDispatch } from '@/store';
 
 /** Saves a company's rooms, so that even its first report can be made without a signal. */
 export function PlaceKeeper(): null {
@@ -13,7 +10,7 @@ export function PlaceKeeper(): null {
   useEffect(() => {
     if (!isManager) return;
     void dispatch(readAhead(requestCalls.places, {})).then((places) => {
-      for (const { id } of places?.items.slice(0, MOST_KEPT_PLACES) ?? []) {
+      for (const { id } of places?.items.slice(0, COPIES_PER_CALL) ?? []) {
         void dispatch(readAhead(requestCalls.rooms, { id }));
       }
     });
