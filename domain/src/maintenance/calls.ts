@@ -20,6 +20,7 @@ import {
   jobsOutcomeSchema,
   MAX_REQUEST_PHOTOS,
   newRequestSchema,
+  reportedFaultSchema,
   requestDetailSchema,
   requestFilterSchema,
   requestRowSchema,
@@ -87,9 +88,16 @@ export const requestCalls = {
   rooms: call({
     method: 'GET',
     path: '/maintenance-places/:id/rooms',
-    summary: "A property's rooms where the caller may report, with the faults already reported",
+    summary: "A property's rooms where the caller may report",
     roles: REPORTERS,
     reply: pageOf(faultRoomSchema),
+  }),
+  reported: call({
+    method: 'GET',
+    path: '/rooms/:id/faults',
+    summary: 'The faults already reported in a room where the caller may report',
+    roles: REPORTERS,
+    reply: pageOf(reportedFaultSchema),
   }),
   figures: call({
     method: 'GET',

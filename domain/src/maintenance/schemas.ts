@@ -120,13 +120,15 @@ export type JobsOutcome = z.infer<typeof jobsOutcomeSchema>;
 export const faultPlaceSchema = z.object({ id: idSchema, name: z.string() });
 export type FaultPlace = z.infer<typeof faultPlaceSchema>;
 
-export const faultRoomSchema = z.object({
-  id: idSchema,
-  label: z.string(),
-  /** All that anyone is told of other people's requests. */
-  reported: z.array(z.object({ category: faultCategorySchema, status: jobStatusSchema })),
-});
+export const faultRoomSchema = z.object({ id: idSchema, label: z.string() });
 export type FaultRoom = z.infer<typeof faultRoomSchema>;
+
+/** All that anyone is told of other people's requests. */
+export const reportedFaultSchema = z.object({
+  category: faultCategorySchema,
+  status: jobStatusSchema,
+});
+export type ReportedFault = z.infer<typeof reportedFaultSchema>;
 
 const repeatFaultSchema = z.object({
   roomId: idSchema,

@@ -9,10 +9,11 @@ export const maintenanceMessages = catalogue(
     requestClosed: 'This request is closed. Report the fault again.',
     jobAlreadyResolved: 'This job is already resolved.',
     jobStaffUnavailable: 'Choose an active staff member.',
-    roomJobOverdue: 'Overdue: $t(faultIs-{{category}}) in room {{room, code}}, {{property, name}}.',
-    sharedJobOverdue: 'Overdue: $t(faultIs-{{category}}) in a shared area of {{property, name}}.',
+    jobOverdue: 'Overdue: $t(faultIs-{{category}}) in $t(faultAt-{{place}}), {{property, name}}.',
     requestResolved:
-      'Fixed: $t(faultIs-{{category}}) that you reported. If it is not, tell us within 3 days.',
+      'Fixed: $t(faultIs-{{category}}) in $t(faultAt-{{place}}), {{property, name}}. If it is not, tell us within 3 days.',
+    'faultAt-room': 'room {{room, code}}',
+    'faultAt-shared': 'a shared area',
     'faultIs-plumbing': 'the plumbing fault',
     'faultIs-electrical': 'the electrical fault',
     'faultIs-ac': 'the air conditioning fault',
@@ -28,11 +29,11 @@ export const maintenanceMessages = catalogue(
     requestClosed: 'هذا البلاغ مغلق. أرسل بلاغًا جديدًا عن العطل.',
     jobAlreadyResolved: 'أُنجزت هذه المهمة من قبل.',
     jobStaffUnavailable: 'اختر موظف تشغيل حسابه مفعّل.',
-    roomJobOverdue:
-      'تأخر إصلاح $t(faultIs-{{category}}) في الغرفة {{room, code}}، {{property, name}}.',
-    sharedJobOverdue:
-      'تأخر إصلاح $t(faultIs-{{category}}) في المرافق المشتركة، {{property, name}}.',
-    requestResolved: 'تم إصلاح $t(faultIs-{{category}}). إن بقيت المشكلة فأخبرنا خلال 3 أيام.',
+    jobOverdue: 'تأخر إصلاح $t(faultIs-{{category}}) في $t(faultAt-{{place}})، {{property, name}}.',
+    requestResolved:
+      'تم إصلاح $t(faultIs-{{category}}) في $t(faultAt-{{place}})، {{property, name}}. إن بقيت المشكلة فأخبرنا خلال 3 أيام.',
+    'faultAt-room': 'الغرفة {{room, code}}',
+    'faultAt-shared': 'المرافق المشتركة',
     'faultIs-plumbing': 'عطل السباكة',
     'faultIs-electrical': 'عطل الكهرباء',
     'faultIs-ac': 'عطل التكييف',

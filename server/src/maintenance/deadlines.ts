@@ -2,6 +2,8 @@ import { addHours, HOURS_TO_SAY_NOT_FIXED, type Id, type Instant } from '@housin
 import { sql } from 'kysely';
 import { notify } from '../notices/notify';
 import type { TimedRule } from '../platform/sweep';
+import { faultNotice } from './faultNotices';
+import { placeNames } from './places';
 import { addToTimelines } from './timeline';
 
 export const tellLeadsOfOverdueJobs: TimedRule = {
@@ -21,19 +23,12 @@ export const tellLeadsOfOverdueJobs: TimedRule = {
       .returning([
         'category',
         sql<Id>`(select min(id) from maintenance_requests where job_id = job.id)`.as('requestId'),
-        sql<string>`(select name from properties where id = job.property_id)`.as('property'),
-        sql<string | null>`(select label from rooms where id = job.room_id)`.as('room'),
+        ...placeNames,
       ])
       .execute();
     await notify(
       work,
-      jobs.map(({ requestId, category, property, room }) => ({
-        to: 'leads',
-        kind: room ? 'roomJobOverdue' : 'sharedJobOverdue',
-        values: { category, property, ...(room && { room }) },
-        target: { type: 'request', id: requestId },
-        bySender: true,
-      })),
+      jobs.map((job) => ({ ...faultNotice('jobOverdue', 'leads', job), bySender: true })),
     );
   },
   async nextDue({ db }) {

@@ -14,6 +14,7 @@ import { z } from 'zod';
 import { readCursor, toPage } from '../platform/database/paging';
 import type { Tables } from '../platform/database/tables';
 import { countEach } from './countEach';
+import { placeNames } from './places';
 import { nameOf, type Staff } from './scope';
 
 type JobQuery = SelectQueryBuilder<Tables & { job: Tables['maintenanceJobs'] }, 'job', object>;
@@ -22,8 +23,7 @@ const cursorSchema = z.tuple([instantField, idSchema]);
 
 const ownRequests = sql`maintenance_requests where job_id = job.id`;
 const jobFacts = [
-  sql<string>`(select name from properties where id = job.property_id)`.as('propertyName'),
-  sql<string | null>`(select label from rooms where id = job.room_id)`.as('roomLabel'),
+  ...placeNames,
   sql<number>`(select count(*)::int from ${ownRequests})`.as('requestCount'),
   sql<Id>`(select min(id) from ${ownRequests})`.as('requestId'),
   sql<string>`(select description from ${ownRequests} order by id limit 1)`.as('description'),

@@ -1,6 +1,8 @@
 import {
   addMinutes,
   deletionCalls,
+  isolateCode,
+  isolateName,
   jobCalls,
   noticeCalls,
   requestCalls,
@@ -123,7 +125,7 @@ describe('jobs', () => {
     await server.travelTo(at('07-03 14:00'));
     const told = [lead, otherLead, technician].map(async (member) => {
       const { items } = await member.call(noticeCalls.list);
-      return items.filter(({ kind }) => kind === 'roomJobOverdue').length;
+      return items.filter(({ kind }) => kind === 'jobOverdue').length;
     });
     expect(await Promise.all(told)).toEqual([1, 1, 0]);
     const sent = (await server.outbox()).filter(({ text }) => text.startsWith('تأخر إصلاح'));
@@ -131,7 +133,13 @@ describe('jobs', () => {
 
     await lead.call(jobCalls.resolve, { jobIds: [first.items[0]!.id], note: 'Gas refilled' });
     expect((await company.call(requestCalls.list, { status: 'resolved' })).items).toHaveLength(8);
-    expect((await workers[7]!.call(noticeCalls.list)).items[0]?.kind).toBe('requestResolved');
+    const { roomLabel, propertyName } = first.items[0]!;
+    expect((await workers[7]!.call(noticeCalls.list)).items[0]?.text).toContain(
+      `Fixed: the air conditioning fault in room ${isolateCode(roomLabel!)}, ${isolateName(propertyName)}.`,
+    );
+    const shared = first.items.find((job) => job.roomLabel === null)!;
+    await lead.call(jobCalls.resolve, { jobIds: [shared.id], note: 'Gas refilled' });
+    expect((await company.call(noticeCalls.list)).items[0]?.text).toContain('in a shared area,');
   });
 
   test('simultaneous reports share a job, and a replay adds nothing', async () => {
@@ -220,7 +228,8 @@ describe('who may report and see what', () => {
       expect((await other.refusal(requestCalls.photo, photo!)).status).toBe(404);
       expect((await other.call(requestCalls.list)).items).toEqual([]);
       const [room] = (await other.call(requestCalls.rooms, { id: propertyId })).items;
-      expect(room?.reported).toEqual([{ category: 'ac', status: 'open' }]);
+      const { items } = await other.call(requestCalls.reported, { id: room!.id });
+      expect(items).toEqual([{ category: 'ac', status: 'open' }]);
     }
 
     await resolveAll();

@@ -1,4 +1,4 @@
-import type { FaultPlace, FaultRoom, Id, NewRequest, Page } from '@housing/domain';
+import type { FaultPlace, FaultRoom, Id, NewRequest, Page, ReportedFault } from '@housing/domain';
 import { sql, type RawBuilder, type SqlBool } from 'kysely';
 import { notFound, refuse } from '../platform/refusal';
 import type { Reporter } from './scope';
@@ -7,6 +7,12 @@ export interface Place {
   propertyId: Id;
   roomId: Id | null;
 }
+
+/** For a row of `maintenance_jobs` or `maintenance_requests`. */
+export const placeNames = [
+  sql<string>`(select name from properties where id = property_id)`.as('propertyName'),
+  sql<string | null>`(select label from rooms where id = room_id)`.as('roomLabel'),
+] as const;
 
 function isOpenProperty({ caller }: Reporter): RawBuilder<SqlBool> {
   if (caller.role === 'staff') return sql`properties.status in ('live', 'suspended')`;
@@ -43,13 +49,9 @@ export async function listPlaces(context: Reporter): Promise<Page<FaultPlace>> {
 }
 
 export async function listRooms(context: Reporter, { id }: { id: Id }): Promise<Page<FaultRoom>> {
-  const reported = sql<FaultRoom['reported']>`(
-    select coalesce(json_agg(json_build_object('category', category, 'status', status)), '[]')
-    from maintenance_jobs where room_id = rooms.id and category <> 'other'
-  )`;
   const items = await context.db
     .selectFrom('rooms')
-    .select(['id', 'label', reported.as('reported')])
+    .select(['id', 'label'])
     .where('propertyId', '=', id)
     .where(isOpenRoom(context))
     .orderBy('position')
@@ -65,6 +67,20 @@ function findRoom(context: Reporter, roomId?: Id): Promise<Place | undefined> {
     .where(isOpenRoom(context))
     .where((eb) => eb.and({ id: roomId }))
     .executeTakeFirst();
+}
+
+export async function listReported(
+  context: Reporter,
+  { id }: { id: Id },
+): Promise<Page<ReportedFault>> {
+  if (!(await findRoom(context, id))) throw notFound();
+  const items = await context.db
+    .selectFrom('maintenanceJobs')
+    .select(['category', 'status'])
+    .where('roomId', '=', id)
+    .where(sql<boolean>`category <> 'other'`)
+    .execute();
+  return { items, next: null };
 }
 
 function isAt(place: Place, { propertyId, roomId }: NewRequest): boolean {

@@ -13,6 +13,7 @@ import { readCursor, toPage } from '../platform/database/paging';
 import type { Tables } from '../platform/database/tables';
 import { notFound } from '../platform/refusal';
 import { countEach } from './countEach';
+import { placeNames } from './places';
 import { nameOf, personal, visibleTo, type Reader } from './scope';
 
 type RequestQuery = SelectQueryBuilder<
@@ -40,8 +41,7 @@ function selectRequests(context: Reader): RequestQuery {
     .select(['id', 'propertyId', 'roomId', 'category', 'status'])
     .select(['createdAt', 'dueAt', 'resolvedAt'])
     .select([
-      sql<string>`(select name from properties where id = request.property_id)`.as('propertyName'),
-      sql<string | null>`(select label from rooms where id = request.room_id)`.as('roomLabel'),
+      ...placeNames,
       personal(context.caller, 'request.description').as('description'),
       waitingGroups(context).overdue.as('overdue'),
     ])

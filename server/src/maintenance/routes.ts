@@ -2,7 +2,7 @@ import { jobCalls, requestCalls } from '@housing/domain';
 import { route } from '../platform/http/route';
 import { listFigures } from './figures';
 import { listJobIds, listJobs } from './listJobs';
-import { listPlaces, listRooms } from './places';
+import { listPlaces, listReported, listRooms } from './places';
 import { createRequest, reopenRequest } from './raiseRequests';
 import { listRequests, showRequest } from './readRequests';
 import { addRequestPhoto, showRequestPhoto } from './requestPhotos';
@@ -17,6 +17,7 @@ export const maintenanceRoutes = [
   route(requestCalls.photo, showRequestPhoto),
   route(requestCalls.places, listPlaces),
   route(requestCalls.rooms, listRooms),
+  route(requestCalls.reported, listReported),
   route(requestCalls.figures, listFigures),
 
   route(jobCalls.list, listJobs),

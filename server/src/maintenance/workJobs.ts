@@ -5,6 +5,8 @@ import type { Work } from '../platform/context';
 import { anyId } from '../platform/database/expressions';
 import { once } from '../platform/idempotency';
 import { refuse } from '../platform/refusal';
+import { faultNotice } from './faultNotices';
+import { placeNames } from './places';
 import type { Staff } from './scope';
 import { addToTimelines } from './timeline';
 
@@ -117,18 +119,15 @@ export function resolveJobs(
         jobId: null,
       })
       .where('jobId', '=', anyId(ids))
-      .returning(['id', 'raisedBy', 'category'])
+      .returning(['id', 'raisedBy', 'category', ...placeNames])
       .execute();
     await db.deleteFrom('maintenanceJobs').where('id', '=', anyId(ids)).execute();
     await addToTimelines(context, requests, { kind: 'resolved', staffId: caller.userId, note });
     await notify(
       context,
-      requests.map(({ id, raisedBy, category }) => ({
-        to: { userId: raisedBy },
-        kind: 'requestResolved',
-        values: { category },
-        target: { type: 'request', id },
-      })),
+      requests.map(({ id: requestId, raisedBy: userId, ...fault }) =>
+        faultNotice('requestResolved', { userId }, { ...fault, requestId }),
+      ),
     );
   });
 }

@@ -147,6 +147,7 @@ function maintenanceCalls(party: Party, role: Role | 'public'): Valid[] {
   const { requestId, resolvedRequestId, requestPhotoId, jobId } = party[`${reporter}Reports`];
   const fault = { category: 'pest', description: 'Ants by the door' } as const;
   return [
+    valid(requests.reported, { id: party.roomId }),
     valid(requests.create, { ...fault, roomId: party.roomId }),
     valid(requests.create, { ...fault, propertyId: party.propertyId }),
     valid(requests.list, {}),

@@ -9,6 +9,7 @@ export const useRequest = defineQuery(requestCalls.show);
 export const useReopenRequest = defineMutation(requestCalls.reopen);
 export const useFaultPlaces = defineQuery(requestCalls.places, keptOffline);
 export const useFaultRooms = defineQuery(requestCalls.rooms, keptOffline);
+export const useReportedFaults = defineQuery(requestCalls.reported);
 export const useFaultFigures = definePagedQuery(requestCalls.figures);
 
 export const useJobs = definePagedQuery(jobCalls.list);

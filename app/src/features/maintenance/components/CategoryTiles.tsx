@@ -1,4 +1,4 @@
-import { faultCategorySchema, type FaultCategory, type FaultRoom } from '@housing/domain';
+import { faultCategorySchema, type FaultCategory, type ReportedFault } from '@housing/domain';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { Column, Fact, Grid, IconTile, Tappable, Text } from '@/components';
@@ -8,7 +8,7 @@ import { categoryLooks } from './faultLooks';
 
 interface CategoryTilesProps {
   value: FaultCategory | null | undefined;
-  reported: FaultRoom['reported'];
+  reported: ReportedFault[];
   onChange: (category: FaultCategory) => void;
 }
 

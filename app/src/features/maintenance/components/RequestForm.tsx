@@ -1,7 +1,8 @@
-import type { FaultCategory, FaultRoom, NewRequest } from '@housing/domain';
+import type { FaultCategory, NewRequest } from '@housing/domain';
 import type { ReactElement, ReactNode } from 'react';
 import { Button, Field, Note, Screen, TextField, useField } from '@/components';
 import { t } from '@/i18n';
+import { useReportedFaults } from '../api';
 import type { Draft } from '../hooks/useDraft';
 import { CategoryTiles } from './CategoryTiles';
 import { statusPill } from './faultLooks';
@@ -11,13 +12,13 @@ interface RequestFormProps {
   draft: Draft;
   /** Where the fault is, unless `children` ask. */
   place?: string;
-  reported: FaultRoom['reported'] | undefined;
   children?: ReactNode;
 }
 
-export function RequestForm(props: RequestFormProps): ReactElement {
-  const { draft, place, reported = [], children } = props;
+export function RequestForm({ draft, place, children }: RequestFormProps): ReactElement {
   const { form, photos } = draft;
+  const roomId = form.watch('roomId');
+  const reported = useReportedFaults(roomId ? { id: roomId } : null).data?.items ?? [];
   const category = useField<FaultCategory, NewRequest>(form, 'category', (chosen) => {
     const typed = form.getValues('description');
     if (typed && typed !== (category.value && t(`newRequest.text.${category.value}`))) return;

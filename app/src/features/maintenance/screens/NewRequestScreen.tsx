@@ -35,17 +35,15 @@ function NoPlace({ query }: { query: Query<unknown> }): ReactElement {
 }
 
 /** The room is sent too, so that a request that waits through a move is not filed under another. */
-function OwnRoomForm(room: { propertyId: Id; roomId: Id; name: string }): ReactElement {
-  const draft = useDraft({ roomId: room.roomId });
-  const reported = useFaultRooms({ id: room.propertyId }).data?.items[0]?.reported;
-  return <RequestForm draft={draft} place={room.name} reported={reported} />;
+function OwnRoomForm({ roomId, name }: { roomId: Id; name: string }): ReactElement {
+  return <RequestForm draft={useDraft({ roomId })} place={name} />;
 }
 
 function WorkerReport(): ReactElement {
   const home = useWorkerHome();
   const stay = home.data?.stay;
   if (!stay) return <NoPlace query={home} />;
-  return <OwnRoomForm key={stay.roomId} {...stay} name={placeName(stay)} />;
+  return <OwnRoomForm key={stay.roomId} roomId={stay.roomId} name={placeName(stay)} />;
 }
 
 function AnyRoomForm({ places, given }: { places: FaultPlace[]; given?: Place }): ReactElement {
@@ -61,9 +59,8 @@ function AnyRoomForm({ places, given }: { places: FaultPlace[]; given?: Place })
     if (impliedRoomId) setValue('roomId', impliedRoomId);
   }, [impliedRoomId, setValue]);
 
-  const reported = rooms.find(({ id }) => id === roomId)?.reported;
   return (
-    <RequestForm draft={draft} place={onlyPlace?.name} reported={reported}>
+    <RequestForm draft={draft} place={onlyPlace?.name}>
       {!onlyPlace && (
         <PickerField
           form={form}
