@@ -4,7 +4,9 @@ import { registerRootComponent } from 'expo';
 import { preventAutoHideAsync } from 'expo-splash-screen';
 import { App } from './src/App';
 import { startCrashReports } from './src/services/crashReports';
+import { addScriptFonts } from './src/theme/scriptFonts';
 
 startCrashReports(process.env.EXPO_PUBLIC_SENTRY_DSN);
+addScriptFonts();
 void preventAutoHideAsync();
 registerRootComponent(App);

@@ -97,3 +97,28 @@ test.describe('on a phone set to Saudi Arabic and to Los Angeles time', () => {
       expect(printed).toContain(fact);
   });
 });
+
+test('a name keeps its own direction, and its script is drawn on a computer without the font', async ({
+  app,
+  standIn,
+  language,
+  page,
+}) => {
+  const [crew, drawn] = language === 'ar' ? ['Steel Co.', 'Steel Co.'] : ['فريق A', 'A قيرف'];
+  const company = await standIn.as('company-small');
+  const { id } = await company.call(workerCalls.add, {
+    name: 'রহিমা বেগম',
+    idNumber: '2412345679',
+    nationality: 'BD',
+    gender: 'female',
+    crew,
+  });
+  const loadedRanges = () =>
+    page.evaluate(() =>
+      [...document.fonts].flatMap((face) => (face.status === 'loaded' ? face.unicodeRange : [])),
+    );
+  await app.open(company, `WorkerDetail/${id}`);
+  expect(await drawnLeftToRight(app.text(crew), crew)).toBe(drawn);
+  await expect.poll(loadedRanges).toContain('U+980-9FF');
+  expect(await loadedRanges()).not.toContain('U+900-97F');
+});

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { Text as NativeText, StyleSheet, type TextProps as NativeTextProps } from 'react-native';
-import { direction } from '@/i18n';
+import { direction, isRightToLeft } from '@/i18n';
 import { textEdges } from '@/i18n/layoutDirection';
 import { inkStyles, stylesFrom, typeScale, type Ink, type TextVariant } from '@/theme';
 
@@ -13,6 +13,11 @@ interface TextProps extends NativeTextProps {
   grow?: boolean;
 }
 
+/** A text whose first letter runs against the layout is a user's, and keeps its own direction. */
+const RUNS_AGAINST = isRightToLeft
+  ? /^[^\p{L}\u2066-\u2068]*(?![\u0600-\u06ff])\p{L}/u
+  : /^[^\p{L}\u2066-\u2068]*[\u0600-\u06ff]/u;
+
 export function Text({
   variant = 'body',
   ink = variant === 'detail' || variant === 'caption' ? 'second' : 'main',
@@ -22,10 +27,18 @@ export function Text({
   style,
   ...rest
 }: TextProps): ReactElement {
+  const runsAgainst = typeof rest.children === 'string' && RUNS_AGAINST.test(rest.children);
   return (
     <NativeText
       numberOfLines={lines}
-      style={[variants[variant], inkStyles[ink], aligns[align], grow && styles.grow, style]}
+      style={[
+        variants[variant],
+        inkStyles[ink],
+        aligns[align],
+        grow && styles.grow,
+        runsAgainst && styles.against,
+        style,
+      ]}
       {...rest}
     />
   );
@@ -42,4 +55,7 @@ const variants = stylesFrom(
     }) as const,
 );
 const aligns = stylesFrom(textEdges, (textAlign) => ({ textAlign }));
-const styles = StyleSheet.create({ grow: { flex: 1 } });
+const styles = StyleSheet.create({
+  grow: { flex: 1 },
+  against: { writingDirection: isRightToLeft ? 'ltr' : 'rtl' },
+});

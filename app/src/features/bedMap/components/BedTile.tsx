@@ -1,4 +1,4 @@
-import { isolateName, nationalityName, type MapBed } from '@housing/domain';
+import { nationalityName, type MapBed } from '@housing/domain';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { Card, Column, Fact, Row, Text } from '@/components';
@@ -31,15 +31,13 @@ export function BedTile({ bed, showsCompany, onPress }: BedTileProps): ReactElem
       {occupant && (
         <Column gap="none">
           <Text variant="label" lines={2}>
-            {isolateName(occupant.name)}
+            {occupant.name}
           </Text>
           <Text variant="detail">{nationalityName(occupant.nationality, language)}</Text>
         </Column>
       )}
-      {occupant?.crew ? <Fact icon="people-outline" text={isolateName(occupant.crew)} /> : null}
-      {showsCompany && company && (
-        <Fact icon="briefcase-outline" text={isolateName(company.name)} />
-      )}
+      {occupant?.crew ? <Fact icon="people-outline" text={occupant.crew} /> : null}
+      {showsCompany && company && <Fact icon="briefcase-outline" text={company.name} />}
       {leavesOn ? (
         <Fact icon="calendar-outline" ink="caution" text={t('housing.until', { day: leavesOn })} />
       ) : null}

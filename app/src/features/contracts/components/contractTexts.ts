@@ -1,7 +1,6 @@
 import {
   AUTOMATIC_REJECTIONS,
   endsSoon,
-  isolateName,
   type ContractRow,
   type ContractStatus,
   type Day,
@@ -46,5 +45,5 @@ export function periodText(from: Day, to: Day): string {
 
 export function rejectionText(reason: string): string {
   const automatic = AUTOMATIC_REJECTIONS.find((code) => code === reason);
-  return automatic ? t(`contracts.rejection.${automatic}`) : isolateName(reason);
+  return automatic ? t(`contracts.rejection.${automatic}`) : reason;
 }

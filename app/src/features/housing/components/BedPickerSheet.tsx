@@ -1,4 +1,4 @@
-import { type BedChoice, type Id, isolateName } from '@housing/domain';
+import { type BedChoice, type Id } from '@housing/domain';
 import { type ReactElement, useState } from 'react';
 import { Chips, ConfirmSheet, ListCard, PagedList, Sheet } from '@/components';
 import { useToday } from '@/hooks';
@@ -71,7 +71,7 @@ export function BedPickerSheet({ worker, onClose }: BedPickerSheetProps): ReactE
       <Sheet
         list
         title={t(worker.bed ? 'housing.moveOrSwap' : 'housing.assign')}
-        subtitle={isolateName(worker.name)}
+        subtitle={worker.name}
         onClose={onClose}
         error={swapping ? undefined : assign.failure?.message}
         toolbar={

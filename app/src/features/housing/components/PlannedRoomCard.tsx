@@ -1,4 +1,4 @@
-import { isolateCode, isolateName, type PlannedRoom } from '@housing/domain';
+import { isolateCode, type PlannedRoom } from '@housing/domain';
 import type { ReactElement } from 'react';
 import { Badge, ListCard, Row, Text } from '@/components';
 import { t } from '@/i18n';
@@ -11,7 +11,7 @@ export function PlannedRoomCard({ room }: { room: PlannedRoom }): ReactElement {
       title={t('housing.room', { room: room.label })}
       subtitle={room.propertyName}
       pill={{ label: t('common.workers', { count: room.beds.length }), tone: 'brand' }}
-      facts={crews.map((crew) => ({ icon: 'people-outline', text: isolateName(crew) }))}
+      facts={crews.map((crew) => ({ icon: 'people-outline', text: crew }))}
     >
       {room.beds.map(({ label, name }) => (
         <Row key={label}>

@@ -1,4 +1,4 @@
-import { isolateCode, isolateName, type WorkerHome } from '@housing/domain';
+import { isolateCode, type WorkerHome } from '@housing/domain';
 import type { ReactElement } from 'react';
 import {
   Button,
@@ -40,7 +40,7 @@ function BedCard({ stay }: { stay: Stay }): ReactElement {
         <IconTile icon="business" />
         <Column gap="none" grow>
           <Text variant="strong">{stay.propertyName}</Text>
-          <Text variant="detail">{isolateName(stay.address)}</Text>
+          <Text variant="detail">{stay.address}</Text>
           <Text variant="detail">{whereText(stay)}</Text>
         </Column>
       </Row>

@@ -1,4 +1,4 @@
-import { isolateName, type RequestRow } from '@housing/domain';
+import { type RequestRow } from '@housing/domain';
 import type { ComponentProps, ReactElement } from 'react';
 import { ListCard, Text } from '@/components';
 import { Countdown, type Deadline } from './Countdown';
@@ -23,13 +23,13 @@ export function FaultCard({
       {...card}
       {...categoryLooks[fault.category]}
       title={faultName(fault)}
-      subtitle={isolateName(fault.propertyName)}
+      subtitle={fault.propertyName}
       badge={<Countdown dueAt={fault.dueAt} resolvedAt={fault.resolvedAt} />}
       needsAction={fault.overdue}
     >
       {fault.description ? (
         <Text variant="detail" lines={2}>
-          {isolateName(fault.description)}
+          {fault.description}
         </Text>
       ) : null}
       {children}

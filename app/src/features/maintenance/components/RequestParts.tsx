@@ -47,7 +47,7 @@ export function RequestTimeline({ timeline }: Pick<RequestDetail, 'timeline'>): 
                 {format.instant(at)}
                 {staffName ? ` · ${isolateName(staffName)}` : ''}
               </Text>
-              {note ? <Text>{isolateName(note)}</Text> : null}
+              {note ? <Text>{note}</Text> : null}
             </Column>
           </Row>
         ))}

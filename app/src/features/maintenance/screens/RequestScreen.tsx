@@ -1,4 +1,4 @@
-import { isolateName, type RequestDetail } from '@housing/domain';
+import { type RequestDetail } from '@housing/domain';
 import type { ReactElement } from 'react';
 import {
   ActionRow,
@@ -37,7 +37,7 @@ function Summary({ request }: { request: RequestDetail }): ReactElement {
         </Column>
         <StatusPill {...statusPill(status)} />
       </Row>
-      {description ? <Text selectable>{isolateName(description)}</Text> : null}
+      {description ? <Text selectable>{description}</Text> : null}
       {!resolvedAt && <CountdownBar dueAt={dueAt} />}
       <Row justify="space-between" wrap>
         <Text variant="detail">{t('maintenance.due', { time: format.instant(dueAt) })}</Text>

@@ -25,8 +25,7 @@ const icons: Record<NoticeTarget['type'], IconName> = {
 };
 
 const kindLooks: Partial<Record<string, { icon: IconName; tone: Tone }>> = {
-  roomJobOverdue: { icon: 'alarm', tone: 'bad' },
-  sharedJobOverdue: { icon: 'alarm', tone: 'bad' },
+  jobOverdue: { icon: 'alarm', tone: 'bad' },
   requestResolved: { icon: 'checkmark-circle', tone: 'good' },
 };
 

@@ -1,4 +1,4 @@
-import { type CheckEvent, isolateCode, isolateName } from '@housing/domain';
+import { type CheckEvent, isolateCode } from '@housing/domain';
 import type { ReactElement } from 'react';
 import { ListCard } from '@/components';
 import { useUser } from '@/hooks';
@@ -26,9 +26,9 @@ export function EventCard({ event, showsProperty }: EventCardProps): ReactElemen
           icon: 'information-circle-outline',
           text: t(`occupancy.source.${source}`),
         },
-        showsProperty && { icon: 'business-outline', text: isolateName(event.propertyName) },
-        isStaff && { icon: 'briefcase-outline', text: isolateName(event.companyName) },
-        !isStaff && crew !== null && { icon: 'people-outline', text: isolateName(crew) },
+        showsProperty && { icon: 'business-outline', text: event.propertyName },
+        isStaff && { icon: 'briefcase-outline', text: event.companyName },
+        !isStaff && crew !== null && { icon: 'people-outline', text: crew },
       ]}
       onPress={isStaff ? undefined : () => go.to('WorkerDetail', { id: event.workerId })}
     />

@@ -1,4 +1,4 @@
-import { isolateName, type Presence } from '@housing/domain';
+import { type Presence } from '@housing/domain';
 import type { ReactElement } from 'react';
 import { FilterChips, type Option, SearchStrip, ToggleChips } from '@/components';
 import { t } from '@/i18n';
@@ -31,7 +31,7 @@ export function RollCallFilters(props: RollCallFiltersProps): ReactElement {
   }
   const crewOptions = (crews ?? []).flatMap(({ name, ...counts }) =>
     name && status !== 'noBed' && (counts[status] > 0 || filter.crews.includes(name))
-      ? { value: name, label: isolateName(name), count: counts[status] }
+      ? { value: name, label: name, count: counts[status] }
       : [],
   );
   return (

@@ -1,4 +1,4 @@
-import { isolateName, type Site } from '@housing/domain';
+import { type Site } from '@housing/domain';
 import { type ReactElement, useState } from 'react';
 import { ListCard, PagedList, Screen, SearchStrip } from '@/components';
 import { useToday } from '@/hooks';
@@ -18,8 +18,8 @@ function SiteCard({ site }: { site: Site }): ReactElement {
   return (
     <ListCard
       icon="business-outline"
-      title={isolateName(site.propertyName)}
-      subtitle={isolateName(site.companyName)}
+      title={site.propertyName}
+      subtitle={site.companyName}
       pill={notice ? { label: notice, tone: hasStarted ? 'brand' : 'neutral' } : undefined}
       facts={[
         { icon: 'log-in-outline', text: t('occupancy.countIn', { number: site.in }) },

@@ -1,4 +1,4 @@
-import { type CheckEventFilter, type Id, isolateName } from '@housing/domain';
+import { type CheckEventFilter, type Id } from '@housing/domain';
 import { type ReactElement, useState } from 'react';
 import { Button, FilterChips, PagedList, Picker, QueryView, Screen } from '@/components';
 import { useToday } from '@/hooks';
@@ -68,7 +68,7 @@ export function OccupancyScreen({ route: { params } }: ScreenProps<'Occupancy'>)
               label={t('workers.property')}
               options={[
                 { value: undefined, label: t('occupancy.allProperties') },
-                ...properties.map(({ id, name }) => ({ value: id, label: isolateName(name) })),
+                ...properties.map(({ id, name }) => ({ value: id, label: name })),
               ]}
               value={propertyId}
               onChange={setPropertyId}

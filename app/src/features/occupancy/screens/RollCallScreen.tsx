@@ -1,4 +1,4 @@
-import { isolateName, type WorkerRow } from '@housing/domain';
+import { type WorkerRow } from '@housing/domain';
 import { type ReactElement, useState } from 'react';
 import { Button, ErrorStrip, PagedList, Row, Screen, Text } from '@/components';
 import { BedPickerSheet } from '@/features/housing';
@@ -45,8 +45,8 @@ export function RollCallScreen({ route: { params } }: ScreenProps<'RollCall'>): 
   return (
     <Screen
       list
-      title={isolateName(site.propertyName)}
-      subtitle={isolateName(site.companyName)}
+      title={site.propertyName}
+      subtitle={site.companyName}
       toolbar={<RollCallFilters {...{ crews, withoutBed, filter }} onChange={changeFilter} />}
       footer={
         hasBeds && (

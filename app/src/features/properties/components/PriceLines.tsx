@@ -1,4 +1,4 @@
-import { isolateName, type Price } from '@housing/domain';
+import { type Price } from '@housing/domain';
 import type { ReactElement } from 'react';
 import { FactRow, Rows } from '@/components';
 import { format, t } from '@/i18n';
@@ -16,11 +16,7 @@ export function PriceLines({ price, bedCount }: PriceLinesProps): ReactElement {
     <Rows>
       <FactRow label={t('properties.bedRate')} value={format.money(price.bedRateHalalas)} />
       {price.fees.map((fee, index) => (
-        <FactRow
-          key={index}
-          label={isolateName(fee.name)}
-          value={format.money(fee.amountHalalas)}
-        />
+        <FactRow key={index} label={fee.name} value={format.money(fee.amountHalalas)} />
       ))}
       <FactRow
         total={!hasBeds}

@@ -1,10 +1,4 @@
-import {
-  isolateCode,
-  isolateName,
-  type Day,
-  type Price,
-  type PropertyDescription,
-} from '@housing/domain';
+import { isolateCode, type Day, type Price, type PropertyDescription } from '@housing/domain';
 import type { ReactElement } from 'react';
 import {
   ActionRow,
@@ -65,7 +59,7 @@ function LocationSection({ property: { lat, lon, address, name } }: SectionsProp
       <Card rows>
         <ActionRow
           icon="location"
-          title={isolateName(address)}
+          title={address}
           hint={t('properties.openMap')}
           onPress={() => openMap({ lat, lon }, name)}
         />

@@ -1,6 +1,5 @@
 import {
   isEditable,
-  isolateName,
   isPublished,
   licenceState,
   percentOf,
@@ -111,7 +110,7 @@ export function PropertyStanding({ property }: { property: Property }): ReactEle
               ? 'properties.rejectedBecause'
               : 'properties.renewalRejectedBecause',
           )}
-          message={isolateName(rejectReason)}
+          message={rejectReason}
         />
       )}
       {warning && (

@@ -1,4 +1,4 @@
-import { formatDay, isolateName, type Id, type Rating } from '@housing/domain';
+import { formatDay, type Id, type Rating } from '@housing/domain';
 import type { ReactElement } from 'react';
 import { Button, Card, Icon, QueryView, Row, Section, Text } from '@/components';
 import { language, t } from '@/i18n';
@@ -26,7 +26,7 @@ export function RatingCard({
         </Row>
         <Text variant="caption">{formatDay(`${month}-01`, language, 'MMM yyyy')}</Text>
       </Row>
-      {comment ? <Text>{isolateName(comment)}</Text> : null}
+      {comment ? <Text>{comment}</Text> : null}
     </Card>
   );
 }

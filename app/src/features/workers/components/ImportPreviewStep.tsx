@@ -1,4 +1,3 @@
-import { isolateName } from '@housing/domain';
 import type { ReactElement } from 'react';
 import { Button, EmptyState, ErrorStrip, Note, Row, Screen } from '@/components';
 import { t } from '@/i18n';
@@ -57,7 +56,7 @@ export function ImportPreviewStep({ roster, preview }: StepProps): ReactElement 
     <Screen
       list={!needsGender}
       title={t('roster.title')}
-      subtitle={'file' in source ? isolateName(source.file.name) : t('roster.pastedRows')}
+      subtitle={'file' in source ? source.file.name : t('roster.pastedRows')}
       footer={
         <>
           <ErrorStrip message={roster.error} />

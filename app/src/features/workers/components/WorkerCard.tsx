@@ -1,4 +1,4 @@
-import { isolateCode, isolateName, type WorkerRow } from '@housing/domain';
+import { isolateCode, type WorkerRow } from '@housing/domain';
 import type { ReactElement } from 'react';
 import { ListCard } from '@/components';
 import type { Selection } from '@/hooks';
@@ -23,7 +23,7 @@ export function WorkerCard({ worker, selection, showsProperty }: WorkerCardProps
       pill={statusPill(status)}
       facts={[
         bed && { icon: 'bed-outline', text: placeText(bed) },
-        crew !== null && { icon: 'people-outline', text: isolateName(crew) },
+        crew !== null && { icon: 'people-outline', text: crew },
         bed && showsProperty && { icon: 'business-outline', text: bed.propertyName },
       ]}
       onPress={() => go.to('WorkerDetail', { id })}
