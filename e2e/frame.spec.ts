@@ -1,4 +1,5 @@
 import { expect, test } from './support';
+import { watchActivity } from './support/activity';
 
 test('the browser’s back, forward and reload move between screens', async ({ app, t, page }) => {
   await app.open('company-new');
@@ -101,6 +102,24 @@ test('a sheet rests on the bottom edge, and closes by Escape, the backdrop or a 
     await close();
     await expect(sheet).toHaveCount(0);
   }
+});
+
+test('a screen sends each read once as it opens, and again on coming back to it', async ({
+  app,
+  page,
+}) => {
+  const settle = watchActivity(page);
+  await app.open('company-large');
+  await settle();
+  const reads: string[] = [];
+  page.on('request', (request) => reads.push(new URL(request.url()).pathname));
+  const workerReads = () => reads.filter((path) => path.startsWith('/workers'));
+  await app.goTo('Workers');
+  await settle();
+  expect(workerReads()).toEqual(['/workers', '/workers/counts']);
+  await app.goTo('Dashboard');
+  await app.goTo('Workers');
+  await expect.poll(workerReads).toHaveLength(4);
 });
 
 test('offline, a screen says so and offers a retry, then recovers by itself', async ({

@@ -1,4 +1,5 @@
 import type { ComponentType } from 'react';
+import { MapKeeper } from '@/features/bedMap/MapKeeper';
 import { PushListener } from '@/features/push/PushListener';
 import { PlaceKeeper } from '@/features/maintenance/queue/PlaceKeeper';
 import { RequestSender } from '@/features/maintenance/queue/RequestSender';
@@ -9,4 +10,9 @@ import type { KeptState } from '@/store';
 export const keptStates: KeptState[] = [unsentRequests];
 
 /** Components that draw nothing and work for as long as someone is signed in. */
-export const backgroundTasks: ComponentType[] = [PushListener, RequestSender, PlaceKeeper];
+export const backgroundTasks: ComponentType[] = [
+  PushListener,
+  RequestSender,
+  PlaceKeeper,
+  MapKeeper,
+];

@@ -11,6 +11,9 @@ import { sessionToken } from './token';
 const TIMEOUT_MS = 20_000;
 const FILE_TIMEOUT_MS = 120_000;
 
+/** The app has no cookies, and a browser's every request would first wait on a search for one. */
+const client = axios.create({ withXSRFToken: false });
+
 /** Empty on the web, where the server that gave the page also gives the API. */
 export function apiAddress(): string {
   return (process.env.EXPO_PUBLIC_API_URL ?? '').replace(/\/$/, '');
@@ -69,7 +72,7 @@ export async function request({ timeout, ...config }: AxiosRequestConfig): Promi
   const signal = AbortSignal.timeout(timeout ?? TIMEOUT_MS);
   const headers = { ...config.headers, ...authorization(), 'Accept-Language': language };
   try {
-    const reply = await axios.request({ ...config, baseURL: apiAddress(), headers, signal });
+    const reply = await client.request({ ...config, baseURL: apiAddress(), headers, signal });
     noteReply(reply);
     return { data: reply.data, version: reply.headers.etag };
   } catch (error) {

@@ -6,6 +6,7 @@ import type { Failure } from '@/services/failure';
 import { request, type Answer } from '@/services/http';
 import { serverNow } from '@/services/serverClock';
 import { sessionToken } from '@/services/token';
+import { headStartOf } from './headStart';
 import { sessionExpired } from './session';
 
 export interface Read {
@@ -26,7 +27,7 @@ export async function requestInSession(
   dispatch: Dispatch,
 ): Promise<Answer> {
   const sentToken = sessionToken.get();
-  const outcome = await request(config);
+  const outcome = await (headStartOf(config) ?? request(config));
   // A late 401 for an earlier session must not end the present one.
   if (outcome.failure?.kind === 'signedOut' && sentToken && sentToken === sessionToken.get()) {
     await sessionToken.forget();
@@ -64,7 +65,7 @@ export const api = createApi({
     readPages: build.infiniteQuery<Dated<Page<unknown>>, Read, string>({
       query: ({ queryArg, pageParam }) => ({
         url: queryArg.url,
-        params: pageParam ? { cursor: pageParam } : {},
+        params: pageParam ? { cursor: pageParam } : undefined,
       }),
       infiniteQueryOptions: { initialPageParam: '', getNextPageParam: ({ body }) => body.next },
       transformResponse: dated<Page<unknown>>,

@@ -8,6 +8,7 @@ import { t } from '@/i18n';
 import type { Failure } from '@/services/failure';
 import { request, urlOf } from '@/services/http';
 import { api, type Dated, type Read } from './api';
+import { useHeadStart } from './headStart';
 import { useAppSelector } from './state';
 
 export interface Query<Data> {
@@ -88,6 +89,7 @@ function useFreshness(
   shown: Dated | undefined,
   pollSeconds: number | undefined,
 ): Pick<Query<unknown>, 'failure' | 'isFetching' | 'refetch'> {
+  useHeadStart(url);
   const isHeldBack = url === undefined;
   const navigation = useContext(NavigationContext);
   const isOutdated = useEffectEvent(async () => {
