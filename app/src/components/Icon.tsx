@@ -2,7 +2,17 @@ import Ionicons from '@expo/vector-icons/Ionicons';
 import type { ComponentProps, ReactElement } from 'react';
 import { Text as Glyph, StyleSheet, View, type StyleProp, type TextStyle } from 'react-native';
 import { isRightToLeft } from '@/i18n';
-import { colors, fonts, inkStyles, solidFills, tintFills, type Ink, type Tone } from '@/theme';
+import {
+  colors,
+  fonts,
+  inkStyles,
+  radius,
+  solidFills,
+  stylesBySize,
+  tintFills,
+  type Ink,
+  type Tone,
+} from '@/theme';
 import { Text } from './Text';
 
 export type IconName = ComponentProps<typeof Ionicons>['name'];
@@ -23,13 +33,7 @@ export function Icon({ name, size = 20, ink = 'second', style }: IconProps): Rea
     <Glyph
       aria-hidden
       allowFontScaling={false}
-      style={[
-        styles.glyph,
-        inkStyles[ink],
-        isMirrored && styles.mirrored,
-        { fontSize: size },
-        style,
-      ]}
+      style={[styles.glyph, inkStyles[ink], isMirrored && styles.mirrored, glyphSizes(size), style]}
     >
       {String.fromCodePoint(Number(Ionicons.glyphMap[name]))}
     </Glyph>
@@ -51,9 +55,8 @@ export function IconTile({
   solid,
   round,
 }: IconTileProps): ReactElement {
-  const shape = { width: size, height: size, borderRadius: size * (round ? 0.5 : 0.3) };
   return (
-    <View style={[styles.centred, (solid ? solidFills : tintFills)[tone], shape]}>
+    <View style={[tileShapes(size), (solid ? solidFills : tintFills)[tone], round && styles.round]}>
       <Icon name={icon} size={Math.round(size / 2)} ink={solid ? 'white' : tone} />
     </View>
   );
@@ -66,11 +69,10 @@ interface InitialProps {
 }
 
 export function Initial({ name, size = 42, onBrand }: InitialProps): ReactElement {
-  const shape = { width: size, height: size, borderRadius: size / 2 };
   const letter = { fontFamily: fonts.bold, fontSize: size * 0.42, lineHeight: size * 0.7 };
   const backgroundColor = onBrand ? colors.onBrandWell : colors.brand;
   return (
-    <View aria-hidden style={[styles.centred, shape, { backgroundColor }]}>
+    <View aria-hidden style={[tileShapes(size), styles.round, { backgroundColor }]}>
       <Text ink="white" allowFontScaling={false} style={letter}>
         {/[\p{L}\p{N}]/u.exec(name)?.[0].toUpperCase()}
       </Text>
@@ -78,8 +80,16 @@ export function Initial({ name, size = 42, onBrand }: InitialProps): ReactElemen
   );
 }
 
+const glyphSizes = stylesBySize((fontSize) => ({ fontSize }));
+const tileShapes = stylesBySize((size) => ({
+  width: size,
+  height: size,
+  borderRadius: size * 0.3,
+  alignItems: 'center',
+  justifyContent: 'center',
+}));
 const styles = StyleSheet.create({
   glyph: { fontFamily: Ionicons.getFontFamily(), userSelect: 'none' },
   mirrored: { transform: [{ scaleX: -1 }] },
-  centred: { alignItems: 'center', justifyContent: 'center' },
+  round: { borderRadius: radius.round },
 });

@@ -14,6 +14,7 @@ import { centredColumn, sizes, space } from '@/theme';
 import { GridRow, inRowsOf, useFittingColumns } from './Grid';
 import { Column } from './Layout';
 import { PullToRefresh } from './PullToRefresh';
+import { Skeleton } from './Skeleton';
 
 const NEAR_TOP = 80;
 const DRAW_DISTANCE = 250;
@@ -47,6 +48,15 @@ function useDrawDistance(hasRows: boolean): number {
     return () => cancelAnimationFrame(frame);
   }, [hasRows]);
   return isDrawn ? DRAW_DISTANCE : 0;
+}
+
+/** Stands in for a list until it has data, since an empty one would measure itself for nothing. */
+export function ListSkeleton(): ReactElement {
+  return (
+    <View style={[styles.header, styles.waiting]}>
+      <Skeleton />
+    </View>
+  );
 }
 
 /** Any number of rows, of which only those near the screen are mounted. */
@@ -111,5 +121,6 @@ const gutter = { ...centredColumn, paddingHorizontal: space.lg };
 const styles = StyleSheet.create({
   row: { ...gutter, paddingBottom: space.sm },
   header: { ...gutter, paddingTop: space.md },
+  waiting: { flex: 1, overflow: 'hidden' },
   footer: { ...gutter, paddingBottom: sizes.addButton + space.xxl },
 });

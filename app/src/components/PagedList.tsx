@@ -2,7 +2,7 @@ import { useEffect, useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 import type { PagedQuery } from '@/store';
 import { EmptyState, type EmptyStateProps } from './Feedback';
-import { List, type ListProps } from './List';
+import { List, ListSkeleton, type ListProps } from './List';
 import { QueryFailure } from './QueryView';
 import { Skeleton } from './Skeleton';
 
@@ -28,6 +28,7 @@ export function PagedList<Item>({
     if (wantsMore) loadMore();
   }, [wantsMore, loadMore]);
 
+  if (data === undefined && !failure) return <ListSkeleton />;
   return (
     <List
       {...list}
@@ -44,7 +45,6 @@ export function PagedList<Item>({
       }
       footer={
         <>
-          {data === undefined && !failure && <Skeleton />}
           {data !== undefined && items.length === 0 && <EmptyState {...empty} />}
           {hasMore && (failure ? <QueryFailure query={query} /> : <Skeleton cards={1} />)}
         </>

@@ -28,5 +28,10 @@ export function createTranslator(language: Language): Translate {
   for (const [name, write] of Object.entries(valueFormats)) {
     i18n.services.formatter?.add(name, (value) => write(value as never, language));
   }
-  return (key, values = {}) => i18n.t(key, { count: values.count as number, replace: values });
+  // Every row of a list asks for the same few labels.
+  const labels: Partial<Record<TextKey, string>> = {};
+  return (key, values) =>
+    values
+      ? i18n.t(key, { count: values.count as number, replace: values })
+      : (labels[key] ??= i18n.t(key));
 }

@@ -16,3 +16,11 @@ export const gapStyles = stylesFrom(space, (gap) => ({ gap }));
 export const paddingStyles = stylesFrom(space, (padding) => ({ padding }));
 export const tintFills = stylesFrom(tones, ({ tint }) => ({ backgroundColor: tint }));
 export const solidFills = stylesFrom(tones, ({ solid }) => ({ backgroundColor: solid }));
+
+/** The same for any size, each registered when it is first drawn. */
+export function stylesBySize<Style extends TextStyle>(
+  styleOf: (size: number) => Style,
+): (size: number) => Style {
+  const made: Record<number, Style> = {};
+  return (size) => (made[size] ??= stylesFrom({ size }, styleOf).size);
+}

@@ -1,8 +1,7 @@
 import type { BedStatus } from '@housing/domain';
 import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
 import { Icon, type IconName } from '@/components';
-import { radius, solidFills, tintFills, type Tone } from '@/theme';
+import { radius, solidFills, stylesBySize, tintFills, type Tone } from '@/theme';
 
 /** Each status has its own sign, so that colour never carries it alone. */
 export const bedLooks: Record<BedStatus, { icon: IconName; tone: Tone }> = {
@@ -23,15 +22,15 @@ export function BedMark({ status, size }: { status: BedStatus; size: number }): 
       name={icon}
       size={Math.round(size * 0.6)}
       ink={isSolid ? 'white' : tone}
-      style={[
-        styles.mark,
-        (isSolid ? solidFills : tintFills)[tone],
-        { width: size, lineHeight: size },
-      ]}
+      style={[shapes(size), (isSolid ? solidFills : tintFills)[tone]]}
     />
   );
 }
 
-const styles = StyleSheet.create({
-  mark: { textAlign: 'center', borderRadius: radius.badge, overflow: 'hidden' },
-});
+const shapes = stylesBySize((size) => ({
+  width: size,
+  lineHeight: size,
+  textAlign: 'center',
+  borderRadius: radius.badge,
+  overflow: 'hidden',
+}));

@@ -1,9 +1,10 @@
 import { type OccupancyDay, percentOf } from '@housing/domain';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
+import Svg, { Path } from 'react-native-svg';
 import { Card, Row, Text } from '@/components';
-import { format, t } from '@/i18n';
-import { colors, space } from '@/theme';
+import { format, isRightToLeft, t } from '@/i18n';
+import { colors } from '@/theme';
 
 const MOST_WITH_GAPS = 45;
 
@@ -14,6 +15,16 @@ function describe({ day, occupiedBeds, bookedBeds }: OccupancyDay): string {
     booked: format.number(bookedBeds),
     percent: `${percentOf(occupiedBeds, bookedBeds)}%`,
   });
+}
+
+/** One outline for all the bars, in which a day is one unit wide and a bed one unit high. */
+function barsOf(days: OccupancyDay[], figure: 'bookedBeds' | 'occupiedBeds', most: number): string {
+  const width = days.length <= MOST_WITH_GAPS ? 0.8 : 1;
+  const bars = days.map((day, index) => {
+    const x = isRightToLeft ? days.length - index - width : index;
+    return `M${x} ${most}v${-day[figure]}h${width}V${most}z`;
+  });
+  return bars.join('');
 }
 
 function Key({ label, color }: { label: string; color: string }): ReactElement {
@@ -31,9 +42,6 @@ export function OccupancyChart({ days }: { days: OccupancyDay[] }): ReactElement
   const last = days.at(-1);
   const most = Math.max(...days.flatMap((day) => [day.bookedBeds, day.occupiedBeds]));
   if (!first || !last || most === 0) return null;
-  const heightOf = (beds: number): { height: `${number}%` } => ({
-    height: `${(beds * 100) / most}%`,
-  });
   return (
     <Card gap="sm">
       <Row gap="md" wrap>
@@ -53,14 +61,18 @@ export function OccupancyChart({ days }: { days: OccupancyDay[] }): ReactElement
           accessible
           role="img"
           aria-label={`${t('occupancy.daily')}. ${describe(first)}. ${describe(last)}`}
-          style={[styles.plot, days.length <= MOST_WITH_GAPS && styles.spaced]}
+          style={styles.plot}
         >
-          {days.map(({ day, occupiedBeds, bookedBeds }) => (
-            <View key={day} style={styles.day}>
-              <View style={[styles.bar, styles.booked, heightOf(bookedBeds)]} />
-              <View style={[styles.bar, styles.occupied, heightOf(occupiedBeds)]} />
-            </View>
-          ))}
+          <Svg
+            aria-hidden
+            width="100%"
+            height="100%"
+            viewBox={`0 0 ${days.length} ${most}`}
+            preserveAspectRatio="none"
+          >
+            <Path d={barsOf(days, 'bookedBeds', most)} fill={colors.brandTint} />
+            <Path d={barsOf(days, 'occupiedBeds', most)} fill={colors.brand} />
+          </Svg>
         </View>
       </Row>
       <Row justify="space-between">
@@ -74,16 +86,5 @@ export function OccupancyChart({ days }: { days: OccupancyDay[] }): ReactElement
 const styles = StyleSheet.create({
   swatch: { width: 10, height: 10, borderRadius: 2 },
   scale: { justifyContent: 'space-between', alignItems: 'flex-end' },
-  plot: { flex: 1, flexDirection: 'row', height: 104 },
-  spaced: { gap: space.xs / 2 },
-  day: { flex: 1 },
-  bar: {
-    position: 'absolute',
-    bottom: 0,
-    width: '100%',
-    borderTopStartRadius: 2,
-    borderTopEndRadius: 2,
-  },
-  booked: { backgroundColor: colors.brandTint },
-  occupied: { backgroundColor: colors.brand },
+  plot: { flex: 1, height: 104 },
 });
