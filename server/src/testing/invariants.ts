@@ -3,6 +3,12 @@ import type { Database } from '../platform/database/connect';
 const TAKEN = 'contract_beds where released_at is null';
 const OPEN = 'assignments where ended_at is null';
 
+/** The rows in which a stored tally differs from a fresh count. */
+function miscounted(tally: string, count: string): string {
+  const stored = `select * from ${tally} where people <> 0`;
+  return `((${stored} except ${count}) union all (${count} except ${stored})) differences`;
+}
+
 /** For each rule, the rows that would break it. */
 const BREACHES = {
   'a bed is in one contract': `${TAKEN} group by bed_id having count(*) > 1`,
@@ -20,6 +26,14 @@ const BREACHES = {
   "a worker's bed is in the company's active contract": `${OPEN} and (
     (contract_id, company_id) not in (select id, company_id from contracts where is_active)
     or (contract_id, bed_id) not in (select contract_id, bed_id from ${TAKEN}))`,
+  'the head counts are those of the open assignments': miscounted(
+    'head_counts',
+    `select contract_id, presence, count(*) from ${OPEN} group by 1, 2`,
+  ),
+  'the crew counts are those of the workers': miscounted(
+    'crew_counts',
+    'select company_id, archived_at is not null, crew, count(*) from workers group by 1, 2, 3',
+  ),
 };
 
 /** Names the rules about beds, contracts and assignments that the stored rows break. */

@@ -12,7 +12,6 @@ import {
 import { sql } from 'kysely';
 import { z } from 'zod';
 import type { Context } from '../platform/context';
-import { countWhere } from '../platform/database/expressions';
 import { readCursor, toPage } from '../platform/database/paging';
 import { matchingWorkers } from './matchingWorkers';
 import { companyInScope, headCountsOf, statusOfAssignment, workerColumns } from './workerQueries';
@@ -26,25 +25,35 @@ export async function listWorkers(
   input: WorkerFilter & PageInput,
 ): Promise<CallReply<typeof workerCalls.list>> {
   const after = readCursor(input, cursorSchema);
-  const { matching, count } = await matchingWorkers(viewer, input);
-  const remaining = after
-    ? matching.where(sql<boolean>`(search_name, id) > (${after[0]}, ${after[1]})`)
-    : matching;
+  const { matching, tally } = await matchingWorkers(viewer, input);
+  const total = tally ?? sql<number>`(count(*) over ())::int`;
   // The page is cut first, so that beds are looked up for its rows alone whatever the plan.
-  const cut = remaining
+  const cut = viewer.db
+    .selectFrom(matching.select(['id', 'searchName', total.as('total')]).as('matches'))
     .selectAll()
+    .where(after ? sql<boolean>`(search_name, id) > (${sql.join(after)})` : sql<boolean>`true`)
     .orderBy('searchName')
     .orderBy('id')
-    .limit(input.limit + 1);
+    .limit(sql<number>`least(${input.limit + 1}::int, ${tally ?? null})`);
   const rows = await viewer.db
-    .selectFrom(cut.as('workers'))
-    .select([...workerColumns, 'searchName'])
-    .orderBy('searchName')
-    .orderBy('id')
+    .selectFrom(cut.as('cut'))
+    .crossJoinLateral((eb) =>
+      eb
+        .selectFrom('workers')
+        .select(workerColumns)
+        .whereRef('workers.id', '=', 'cut.id')
+        .limit(1)
+        .as('worker'),
+    )
+    .selectAll('worker')
+    .select(['cut.searchName', 'cut.total'])
+    .orderBy('cut.searchName')
+    .orderBy('cut.id')
     .execute();
-  const page = toPage(rows, input, ({ searchName, id }) => [searchName, id]);
-  if (!after && !page.next) return { ...page, total: rows.length };
-  return { ...page, ...(await count()) };
+  return {
+    ...toPage(rows, input, ({ searchName, id }) => [searchName, id]),
+    total: rows[0]?.total ?? 0,
+  };
 }
 
 export async function listWorkerIds(viewer: Viewer, filter: WorkerFilter): Promise<{ ids: Id[] }> {
@@ -67,10 +76,10 @@ export async function countWorkers(
 ): Promise<WorkerCounts> {
   const companyId = companyInScope(caller, scope.companyId);
   const crews = await db
-    .selectFrom('workers')
-    .select(['crew', sql<boolean>`archived_at is not null`.as('left'), countWhere().as('count')])
+    .selectFrom('crewCounts')
+    .select(['crew', 'hasLeft', 'people as count'])
     .where('companyId', '=', companyId)
-    .groupBy(['crew', 'left'])
+    .where('people', '>', 0)
     .execute();
   const housed = await headCountsOf(db, companyId)
     .select(['propertyId', statusOfAssignment.as('status'), 'people as count'])
@@ -78,7 +87,7 @@ export async function countWorkers(
     .where('people', '>', 0)
     .execute();
 
-  const current = crews.filter(({ left }) => !left);
+  const current = crews.filter(({ hasLeft }) => !hasLeft);
   const withStatus = (wanted: WorkerStatus): number =>
     totalOf(housed.filter(({ status }) => status === wanted));
   const propertyNames = new Map(housed.map(({ propertyId, name }) => [propertyId, name]));

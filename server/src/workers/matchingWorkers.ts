@@ -1,7 +1,7 @@
 import { type Id, searchLabelOf, tidyCode, type WorkerFilter } from '@housing/domain';
 import { type RawBuilder, type SelectQueryBuilder, sql } from 'kysely';
 import type { Context } from '../platform/context';
-import { anyId, countWhere, isAmong } from '../platform/database/expressions';
+import { anyId, isAmong } from '../platform/database/expressions';
 import type { Tables } from '../platform/database/tables';
 import { searchNameOf } from './storeWorkers';
 import {
@@ -9,6 +9,7 @@ import {
   headCountsOf,
   isOpenAssignmentOf,
   PRESENCE_OF_STATUS,
+  workerCountOf,
 } from './workerQueries';
 
 type Viewer = Context<'company' | 'staff'>;
@@ -68,7 +69,8 @@ async function matchesSearch(viewer: Viewer, companyId: Id, search: string): Pro
 
 interface Matches {
   matching: SelectQueryBuilder<Tables, 'workers', object>;
-  count: () => Promise<{ total: number }>;
+  /** How many there are, where that is known without reading them. */
+  tally?: RawBuilder<number>;
 }
 
 /** The one definition of "matching", for the list, its count, "select all" and the export. */
@@ -83,18 +85,19 @@ export async function matchingWorkers(viewer: Viewer, filter: WorkerFilter): Pro
   if (search) ofWorker.push(await matchesSearch(viewer, companyId, search));
   if (propertyId) ofBed.push(sql`property_id = ${propertyId}`);
   if (status === 'left') ofWorker.push(sql`archived_at is not null`);
-  else if (status === 'noBed') ofWorker.push(sql`not ${hasBed(companyId)}`);
-  else if (status) ofBed.push(sql`presence = ${PRESENCE_OF_STATUS[status]}`);
+  else if (status && status !== 'noBed') ofBed.push(sql`presence = ${PRESENCE_OF_STATUS[status]}`);
 
   let matching = viewer.db.selectFrom('workers').where('companyId', '=', companyId);
   if (status !== 'left') matching = matching.where('archivedAt', 'is', null);
   if (ofWorker.length > 0) matching = matching.where(allOf(ofWorker));
   if (ofBed.length > 0) matching = matching.where(hasBed(companyId, allOf(ofBed)));
-  const isTallied = ofBed.length > 0 && ofWorker.length === 0;
-  const counting = isTallied
-    ? headCountsOf(viewer.db, companyId)
-        .where(allOf(ofBed))
-        .select(sql<number>`coalesce(sum(people), 0)::int`.as('total'))
-    : matching.select(countWhere().as('total'));
-  return { matching, count: () => counting.executeTakeFirstOrThrow() };
+  if (status === 'noBed') matching = matching.where(sql<boolean>`not ${hasBed(companyId)}`);
+
+  if (ofWorker.length > 0) return { matching };
+  const housed = sql<number>`${headCountsOf(viewer.db, companyId)
+    .where((eb) => eb.and(ofBed))
+    .select(sql`coalesce(sum(people), 0)::int`.as('total'))}`;
+  if (status === 'noBed')
+    return { matching, tally: sql`(${workerCountOf(companyId)} - ${housed})` };
+  return { matching, tally: ofBed.length > 0 ? housed : workerCountOf(companyId) };
 }

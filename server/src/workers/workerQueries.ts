@@ -11,6 +11,12 @@ export function companyInScope(caller: Caller<'company' | 'staff'>, asked?: Id):
   return asked;
 }
 
+/** How many workers a company has, apart from those who left. */
+export function workerCountOf(companyId: Id): RawBuilder<number> {
+  return sql`(select coalesce(sum(people), 0)::int from crew_counts
+    where company_id = ${companyId} and not has_left)`;
+}
+
 export const PRESENCE_OF_STATUS = { notArrived: 'expected', in: 'in', onLeave: 'away' } as const;
 
 /** Holds for a company's open rows of `assignments`, which are indexed by contract. */

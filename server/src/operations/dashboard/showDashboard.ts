@@ -9,6 +9,7 @@ import { sql } from 'kysely';
 import { fillableBedsOf, tallyContracts, type ContractTally } from '../../housing/contractTallies';
 import type { Context } from '../../platform/context';
 import { countWhere } from '../../platform/database/expressions';
+import { workerCountOf } from '../../workers/workerQueries';
 
 const isHeld = ({ status }: ContractTally): boolean => status === 'requested';
 
@@ -60,10 +61,7 @@ export async function showDashboard(context: Context<'company'>): Promise<Dashbo
     .select([
       countWhere().as('openRequests'),
       countWhere(sql`due_at <= ${now}`).as('overdueRequests'),
-      sql<number>`(
-        select count(*)::int from workers
-        where company_id = ${caller.companyId} and archived_at is null
-      )`.as('workers'),
+      workerCountOf(caller.companyId).as('workers'),
     ])
     .executeTakeFirstOrThrow();
 

@@ -16,5 +16,6 @@ export interface WorkerTables {
     createdAt: Instant;
     archivedAt: Instant | null;
   };
+  crewCounts: { companyId: Id; hasLeft: boolean; crew: string | null; people: number };
   invites: { workerId: Id; codeHash: string; expiresAt: Instant; usedByInstallHash: string | null };
 }

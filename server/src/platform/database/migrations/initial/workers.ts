@@ -20,6 +20,35 @@ create table workers (
 create unique index workers_user on workers (user_id) where user_id is not null;
 create index workers_by_name on workers (company_id, search_name, id);
 
+-- Kept by the statement that changes the workers, under the company's lock.
+create table crew_counts (
+  company_id bigint not null,
+  has_left boolean not null,
+  crew text,
+  people integer not null,
+  unique nulls not distinct (company_id, has_left, crew)
+);
+create function count_crews() returns trigger language plpgsql as $$
+begin
+  if tg_op = 'INSERT' then
+    insert into crew_counts as tally
+    select company_id, archived_at is not null, crew, count(*) from added group by 1, 2, 3
+    on conflict (company_id, has_left, crew) do update set people = tally.people + excluded.people;
+  else
+    -- Netted, because a worker's sign-in updates their row without that lock.
+    insert into crew_counts as tally
+    select company_id, archived_at is not null, crew, sum(change)
+    from (select 1 as change, * from added union all select -1, * from replaced) changes
+    group by 1, 2, 3 having sum(change) <> 0
+    on conflict (company_id, has_left, crew) do update set people = tally.people + excluded.people;
+  end if;
+  return null;
+end $$;
+create trigger count_after_insert after insert on workers
+  referencing new table as added execute function count_crews();
+create trigger count_after_update after update on workers
+  referencing old table as replaced new table as added execute function count_crews();
+
 create table invites (
   worker_id bigint primary key references workers,
   code_hash text not null unique,
