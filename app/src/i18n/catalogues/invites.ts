@@ -27,7 +27,7 @@ export const invites = catalogue(
     company: 'Company',
     startDate: 'From',
     lastDay: 'Until',
-    noBed: 'You have no bed yet',
+    noBed: 'You have no bed at the moment',
     noBedHint: 'It appears here as soon as your company assigns one.',
   },
   {
@@ -56,7 +56,7 @@ export const invites = catalogue(
     company: 'الشركة',
     startDate: 'من',
     lastDay: 'إلى',
-    noBed: 'ليس لديك سرير بعد',
+    noBed: 'ليس لديك سرير حاليًا',
     noBedHint: 'يظهر هنا فور تسكينك من شركتك.',
   },
 );

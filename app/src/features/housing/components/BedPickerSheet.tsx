@@ -1,7 +1,7 @@
 import { type BedChoice, type Id } from '@housing/domain';
 import { type ReactElement, useState } from 'react';
 import { Chips, ConfirmSheet, ListCard, PagedList, Sheet } from '@/components';
-import { useToday } from '@/hooks';
+import { useToday, useUser } from '@/hooks';
 import { t } from '@/i18n';
 import { showToast } from '@/services/toast';
 import { useAssignBed, useBedChoices } from '../api';
@@ -65,7 +65,8 @@ export function BedPickerSheet({ worker, onClose }: BedPickerSheetProps): ReactE
     else if ((await send(bed)).data) finish(bed);
   }
 
-  const noBedsHint = t(worker.bed && !taken ? 'housing.swapOrBook' : 'housing.bookFirst');
+  const managerHint = worker.bed && !taken ? 'housing.swapOrBook' : 'housing.bookFirst';
+  const noBedsHint = t(useUser().role === 'staff' ? 'housing.companyMustBook' : managerHint);
   return (
     <>
       <Sheet

@@ -13,7 +13,8 @@ import { useUnsentCards } from './UnsentCard';
 
 interface JobListProps {
   jobs: PagedQuery<Job>;
-  isFiltered?: boolean;
+  /** Given while a filter is on. */
+  onClearFilters?: () => void;
   selection?: Selection;
 }
 
@@ -24,7 +25,7 @@ const noJobs = {
   hint: t('jobs.emptyHint'),
 } as const;
 
-export function JobList({ jobs, isFiltered, selection }: JobListProps): ReactElement {
+export function JobList({ jobs, onClearFilters, selection }: JobListProps): ReactElement {
   const { buttonsFor, sheet } = useJobActions();
   const unsent = useUnsentCards();
   const isSelecting = Boolean(selection?.ids.length);
@@ -55,7 +56,7 @@ export function JobList({ jobs, isFiltered, selection }: JobListProps): ReactEle
         live
         query={jobs}
         header={unsent}
-        empty={isFiltered ? noMatches : noJobs}
+        empty={onClearFilters ? noMatches(onClearFilters) : noJobs}
         renderItem={renderJob}
       />
       {sheet}

@@ -73,7 +73,7 @@ export function JobsScreen({ route: { params } }: ScreenProps<'Jobs'>): ReactEle
     >
       <JobList
         jobs={jobs}
-        isFiltered={Boolean(filter.only) || filterCount > 0}
+        onClearFilters={filter.only || filterCount > 0 ? () => changeFilter({}) : undefined}
         selection={selection}
       />
       {sheet}

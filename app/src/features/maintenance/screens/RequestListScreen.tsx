@@ -90,7 +90,7 @@ export function RequestListScreen(props: ScreenProps<'Maintenance' | 'Requests'>
           live
           query={requests}
           header={unsent}
-          empty={isFiltered ? noMatches : noRequests}
+          empty={isFiltered ? noMatches(() => setFilter({})) : noRequests}
           renderItem={renderRequest}
         />
       )}
