@@ -39,13 +39,14 @@ export class StandIn {
       env: { ...process.env, PORT: '0', NOW: now, EMPTY: empty ? '1' : undefined },
       stdio: ['ignore', 'pipe', 'inherit'],
     });
-    const exited = once(server, 'exit');
-    process.once('exit', () => server.kill());
+    const kill = (): boolean => server.kill();
+    process.once('exit', kill);
+    const exited = once(server, 'exit').finally(() => process.off('exit', kill));
     for await (const line of createInterface({ input: server.stdout })) {
       const url = /listening on (\S+)/.exec(line)?.[1];
       if (!url) continue;
       setImmediate(() => server.stdout.resume());
-      return new StandIn(url, () => (server.kill(), exited));
+      return new StandIn(url, () => (kill(), exited));
     }
     throw new Error('The stand-in stopped before it was listening.');
   }
