@@ -44,7 +44,8 @@ function Tick({ checked }: { checked: boolean }): ReactElement {
   );
 }
 
-function Summary(props: ListCardProps): ReactElement {
+/** A card's icon, title, pill and facts. It also heads a record's own screen. */
+export function CardHead(props: ListCardProps): ReactElement {
   const { title, subtitle, icon, tone, initial, pill, badge, checked = false } = props;
   const facts = (props.facts ?? []).filter((fact): fact is FactProps => Boolean(fact));
   const isPillBelow = useIsCramped() && pill !== undefined;
@@ -110,11 +111,11 @@ export function ListCard(props: ListCardProps): ReactElement {
             onLongPress={onLongPress}
             style={[styles.summary, hasOwnCheckbox && styles.afterCheckbox]}
           >
-            <Summary {...props} />
+            <CardHead {...props} />
           </Tappable>
         ) : (
           <View style={styles.summary}>
-            <Summary {...props} />
+            <CardHead {...props} />
           </View>
         )}
         {trailing ? <Row style={styles.trailing}>{trailing}</Row> : null}

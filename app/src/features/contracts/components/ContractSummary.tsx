@@ -1,17 +1,6 @@
 import type { ContractDetail } from '@housing/domain';
 import type { ReactElement } from 'react';
-import {
-  Card,
-  Column,
-  FactRow,
-  Figures,
-  IconTile,
-  Note,
-  Row,
-  Rows,
-  StatusPill,
-  Text,
-} from '@/components';
+import { Card, CardHead, FactRow, Figures, Note, Rows } from '@/components';
 import { useToday, useUser } from '@/hooks';
 import { format, t } from '@/i18n';
 import {
@@ -70,14 +59,12 @@ export function ContractSummary({ contract }: SummaryProps): ReactElement {
   return (
     <>
       <Card>
-        <Row gap="md">
-          <IconTile icon="business" />
-          <Column gap="none" grow>
-            <Text variant="heading">{contract.propertyName}</Text>
-            <Text variant="detail">{placeText(contract)}</Text>
-          </Column>
-          <StatusPill {...statusPill(contract)} />
-        </Row>
+        <CardHead
+          icon="business"
+          title={contract.propertyName}
+          subtitle={placeText(contract)}
+          pill={statusPill(contract)}
+        />
         {isCurrent(contract) && (
           <Card tone="brand" padding="md">
             <Figures

@@ -1,5 +1,5 @@
 import { useState, type ReactElement } from 'react';
-import { Button, Row } from '@/components';
+import { Button, Grid } from '@/components';
 import { t } from '@/i18n';
 import type { FileAction } from '@/services/fileTypes';
 
@@ -21,11 +21,10 @@ export function FileButtons({
     setUnderWay(undefined);
   }
   return (
-    <Row align="flex-start">
+    <Grid columns={ACTIONS.length}>
       {ACTIONS.map(([action, icon, label]) => (
         <Button
           key={action}
-          grow
           small
           kind="tonal"
           icon={icon}
@@ -34,6 +33,6 @@ export function FileButtons({
           onPress={() => open(action)}
         />
       ))}
-    </Row>
+    </Grid>
   );
 }

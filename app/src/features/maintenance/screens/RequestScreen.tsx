@@ -4,14 +4,12 @@ import {
   ActionRow,
   Button,
   Card,
-  Column,
+  CardHead,
   FactRow,
-  IconTile,
   QueryView,
   Row,
   Rows,
   Screen,
-  StatusPill,
   Text,
 } from '@/components';
 import { useUser } from '@/hooks';
@@ -29,14 +27,12 @@ function Summary({ request }: { request: RequestDetail }): ReactElement {
   const { category, status, description, dueAt, resolvedAt } = request;
   return (
     <Card>
-      <Row gap="md">
-        <IconTile {...categoryLooks[category]} size={48} />
-        <Column gap="none" grow>
-          <Text variant="heading">{t(`maintenance.category.${category}`)}</Text>
-          <Text variant="detail">{placeName(request)}</Text>
-        </Column>
-        <StatusPill {...statusPill(status)} />
-      </Row>
+      <CardHead
+        {...categoryLooks[category]}
+        title={t(`maintenance.category.${category}`)}
+        subtitle={placeName(request)}
+        pill={statusPill(status)}
+      />
       {description ? <Text selectable>{description}</Text> : null}
       {!resolvedAt && <CountdownBar dueAt={dueAt} />}
       <Row justify="space-between" wrap>
