@@ -60,6 +60,7 @@ export function Button({
           styles.button,
           { backgroundColor: fill, borderColor: edge },
           !small && styles.large,
+          isCramped && styles.cramped,
           isBlocked && styles.blocked,
         ]}
       >
@@ -151,6 +152,7 @@ const styles = StyleSheet.create({
     paddingVertical: space.xs,
   },
   large: { minHeight: 50, borderRadius: radius.card },
+  cramped: { paddingHorizontal: space.sm },
   content: { flexDirection: 'row', alignItems: 'center', justifyContent: 'center', gap: 6 },
   unseen: { opacity: 0 },
   blocked: { opacity: 0.45 },

@@ -3,6 +3,7 @@ import { LinearGradient } from 'expo-linear-gradient';
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useIsCramped } from '@/hooks';
 import { t } from '@/i18n';
 import { centredColumn, colors, sizes, space } from '@/theme';
 import { IconButton } from './Button';
@@ -41,6 +42,7 @@ export function Header({
 }: HeaderProps): ReactElement {
   const navigation = useNavigation();
   const { key } = useRoute();
+  const isCramped = useIsCramped();
   const state = navigation.getState();
   const hasBack = state?.type === 'stack' && state.routes[0]?.key !== key;
   return (
@@ -62,7 +64,7 @@ export function Header({
           )}
           <Column gap="none" grow>
             <Text
-              variant="title"
+              variant={isCramped ? 'heading' : 'title'}
               ink="white"
               role="heading"
               aria-level={1}

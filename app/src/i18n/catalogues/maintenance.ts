@@ -184,7 +184,6 @@ export const newRequest = catalogue(
 
 export const jobs = catalogue(
   {
-    title: 'Maintenance jobs',
     allRequests: 'All requests',
     'only.mine': 'Mine',
     'only.unassigned': 'Unassigned',
@@ -211,7 +210,6 @@ export const jobs = catalogue(
     partlyUpdated: 'Jobs updated: {{done}}. Already resolved: {{skipped}}.',
   },
   {
-    title: 'مهام الصيانة',
     allRequests: 'كل البلاغات',
     'only.mine': 'مهامي',
     'only.unassigned': 'غير مسندة',

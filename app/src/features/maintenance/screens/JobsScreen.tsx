@@ -40,7 +40,7 @@ export function JobsScreen({ route: { params } }: ScreenProps<'Jobs'>): ReactEle
   return (
     <Screen
       list
-      title={t('jobs.title')}
+      title={t('menu.Jobs')}
       actions={[
         { icon: 'add', ...reportAction },
         { icon: 'time-outline', label: t('jobs.allRequests'), onPress: () => go.to('Maintenance') },

@@ -24,7 +24,7 @@ function StarsField({ form }: { form: CallForm<RatingValues> }): ReactElement {
   const { value, change, error } = useField<number, RatingValues>(form, 'stars');
   return (
     <Field label={t('properties.yourRating')} hint={t('properties.rateHint')} error={error}>
-      <Row role="radiogroup" aria-label={t('properties.yourRating')}>
+      <Row gap="none" role="radiogroup" aria-label={t('properties.yourRating')}>
         {STAR_COUNTS.map((stars) => (
           <Tappable
             key={stars}
