@@ -93,9 +93,21 @@ describe('the map', () => {
     const stranger = await newCompany(server);
     const [room] = await rooms(staff);
     expect((await stranger.call(bedMapCalls.listProperties)).items).toEqual([]);
-    expect((await stranger.refusal(bedMapCalls.listRooms, { id: propertyId })).status).toBe(404);
+    for (const status of [undefined, 'free'] as const) {
+      const refusal = await stranger.refusal(bedMapCalls.listRooms, { id: propertyId, status });
+      expect(refusal.status).toBe(404);
+    }
     expect((await stranger.refusal(bedMapCalls.countBeds, { id: propertyId })).status).toBe(404);
     expect((await stranger.refusal(bedMapCalls.showRoom, { id: room!.id })).status).toBe(404);
+  });
+
+  test('staff get the counts of the property that they ask for', async () => {
+    const id = await liveProperty(server, { rooms: [3] });
+    expect(await staff.call(bedMapCalls.countBeds, { id })).toMatchObject({
+      free: 3,
+      outOfService: 0,
+    });
+    expect((await staff.refusal(bedMapCalls.listRooms, { id: '999999' })).status).toBe(404);
   });
 
   test('rooms are filtered by status and label, and come in pages', async () => {
@@ -106,6 +118,14 @@ describe('the map', () => {
     const page = await staff.call(bedMapCalls.listRooms, { id: propertyId, limit: 1 });
     expect(page.items).toEqual([first]);
     expect(await rooms(staff, { cursor: page.next })).toEqual([second]);
+  });
+
+  test('a status that nearly every bed has still leaves out the rooms without it', async () => {
+    propertyId = await liveProperty(server, { rooms: [1, 6, 6] });
+    await staff.call(bedMapCalls.takeOutOfService, await bedAt(0));
+    const [, ...others] = await rooms(staff);
+    expect(others).toHaveLength(2);
+    expect(await rooms(staff, { status: 'free' })).toEqual(others);
   });
 });
 

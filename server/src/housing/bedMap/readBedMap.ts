@@ -12,7 +12,7 @@ import {
 } from '@housing/domain';
 import { sql, type RawBuilder, type SelectQueryBuilder } from 'kysely';
 import { z } from 'zod';
-import { type IdSet, isAmong } from '../../platform/database/expressions';
+import { isAmong } from '../../platform/database/expressions';
 import { readCursor, toPage } from '../../platform/database/paging';
 import type { Tables } from '../../platform/database/tables';
 import { notFound } from '../../platform/refusal';
@@ -25,7 +25,9 @@ function mappedProperties({
 }: Viewer): SelectQueryBuilder<Tables, 'properties', object> {
   const properties = db.selectFrom('properties');
   if (caller.role === 'staff') {
-    return properties.where(sql<boolean>`status in ('live', 'suspended') or free_beds < bed_count`);
+    return properties.where(
+      sql<boolean>`(status in ('live', 'suspended') or free_beds < bed_count)`,
+    );
   }
   return properties.where(
     sql<boolean>`id = any(array(
@@ -33,13 +35,6 @@ function mappedProperties({
       where company_id = ${caller.companyId} and (is_active or status = 'requested')
     ))`,
   );
-}
-
-async function requireMapped(viewer: Viewer, id: Id): Promise<void> {
-  await mappedProperties(viewer)
-    .select('id')
-    .where('id', '=', id)
-    .executeTakeFirstOrThrow(notFound);
 }
 
 export async function listProperties(
@@ -56,7 +51,6 @@ export async function countBeds(
   viewer: Viewer,
   { id }: { id: Id },
 ): Promise<Record<BedStatus, number>> {
-  await requireMapped(viewer, id);
   const contracts = contractsAt(viewer, id);
   const bedsWhere = (condition: RawBuilder<unknown>): RawBuilder<number> =>
     sql`(select coalesce(sum(bed_count), 0)::int from contracts
@@ -64,8 +58,7 @@ export async function countBeds(
   const people = (presence: Presence): RawBuilder<number> =>
     sql`(select coalesce(sum(people), 0)::int from head_counts
       where contract_id = any(array(${contracts} and is_active)) and presence = ${presence})`;
-  const { bedCount, freeBeds, active, ...counts } = await viewer.db
-    .selectFrom('properties')
+  const { bedCount, freeBeds, active, ...counts } = await mappedProperties(viewer)
     .select(['bedCount', 'freeBeds'])
     .select([
       bedsWhere(sql`is_active`).as('active'),
@@ -75,7 +68,7 @@ export async function countBeds(
       people('away').as('onLeave'),
     ])
     .where('id', '=', id)
-    .executeTakeFirstOrThrow();
+    .executeTakeFirstOrThrow(notFound);
   const empty = active - counts.occupied - counts.notArrived - counts.onLeave;
   if (viewer.caller.role === 'company')
     return { ...counts, free: empty, booked: 0, outOfService: 0 };
@@ -83,7 +76,26 @@ export async function countBeds(
   return { ...counts, free: freeBeds, booked: empty, outOfService };
 }
 
-function hasBedAmong(beds: IdSet): RawBuilder<boolean> {
+/** A status that this share of the beds has is met sooner room by room than by listing its beds. */
+const COMMON_SHARE = 0.8;
+
+/** The rooms worth reading. Either way, it refuses a property that the viewer may not see. */
+async function candidateRooms(
+  viewer: Viewer,
+  id: Id,
+  status?: BedStatus,
+): Promise<RawBuilder<boolean>> {
+  if (!status) {
+    await mappedProperties(viewer)
+      .select('id')
+      .where('id', '=', id)
+      .executeTakeFirstOrThrow(notFound);
+    return sql`true`;
+  }
+  const counts = await countBeds(viewer, { id });
+  const total = Object.values(counts).reduce((sum, count) => sum + count);
+  if (counts[status] > total * COMMON_SHARE) return sql`true`;
+  const beds = bedsByStatus(viewer, id)[status];
   return isAmong('rooms.id', sql`select room_id from beds where id = any(array(${beds}))`);
 }
 
@@ -92,20 +104,19 @@ export async function listRooms(
   input: CheckedInput<typeof bedMapCalls.listRooms>,
 ): Promise<Page<MapRoom>> {
   const { id, status, search = '', limit } = input;
-  await requireMapped(viewer, id);
-  const hasStatus = status ? hasBedAmong(bedsByStatus(viewer, id)[status]) : sql`true`;
+  const isCandidate = await candidateRooms(viewer, id, status);
   const { rows } = await sql<MapRoom & { position: number }>`
     select rooms.id, label, position, bed_count, statuses
     from (
       select * from rooms
       where property_id = ${id} and position > ${readCursor(input, z.int32()) ?? -1}
-        and strpos(search_label, ${searchLabelOf(search)}) > 0 and ${hasStatus}
+        and strpos(search_label, ${searchLabelOf(search)}) > 0 and ${isCandidate}
       order by position offset 0
     ) rooms, lateral (
       select array_agg(status order by position) as statuses
       from ${visibleBeds(viewer, sql`beds.room_id = rooms.id`)} beds
     ) shown
-    where statuses is not null
+    where ${status ? sql`${status} = any(statuses)` : sql`statuses is not null`}
     order by position limit ${limit + 1}
   `.execute(viewer.db);
   return toPage(rows, input, ({ position }) => position);
