@@ -6,6 +6,7 @@ import {
   dayOf,
   formatDay,
   formatMoney,
+  inLabelOrder,
   lineField,
   percentOf,
   phoneField,
@@ -38,6 +39,11 @@ it.each([
 
 it('searches without case, diacritics or spelling variants', () => {
   expect(searchForm('أَحْمَد إبراهيم مصطفى فاطمة JOSÉ')).toBe('احمد ابراهيم مصطفي فاطمه jose');
+});
+
+it('sorts labels by their numbers, whatever the case or digits', () => {
+  const labels = ['Crew 10', 'crew 9', 'Crew ٢', 'Base'];
+  expect(inLabelOrder(labels, (label) => label)).toEqual(['Base', 'Crew ٢', 'crew 9', 'Crew 10']);
 });
 
 it.each(['America/Los_Angeles', 'Asia/Dhaka'])('keeps Riyadh days on a device in %s', (zone) => {

@@ -45,6 +45,12 @@ export function labelOrder(label: string): string {
   return searchForm(label).replace(/\d+/g, (digits) => digits.padStart(6, '0'));
 }
 
+export function inLabelOrder<Item>(items: Iterable<Item>, labelOf: (item: Item) => string): Item[] {
+  return Array.from(items, (item) => ({ item, order: labelOrder(labelOf(item)) }))
+    .sort((one, other) => Number(one.order > other.order) - Number(one.order < other.order))
+    .map(({ item }) => item);
+}
+
 /** The form in which a room's label is searched: `b12` finds `B-12`. */
 export function searchLabelOf(label: string): string {
   return tidyCode(searchForm(label));

@@ -1,5 +1,6 @@
 import {
   isEditable,
+  inLabelOrder,
   labelOrder,
   MAX_PROPERTY_ROOMS,
   roomsOf,
@@ -32,7 +33,7 @@ function planRooms(groups: readonly RoomGroup[]): RoomPlan[] {
       rooms.set(order, room);
     }
   });
-  return [...rooms].sort(([one], [other]) => (one < other ? -1 : 1)).map(([, room]) => room);
+  return inLabelOrder(rooms.values(), ({ label }) => label);
 }
 
 async function insertRooms({ db }: Work, propertyId: Id, groups: RoomGroup[]): Promise<void> {

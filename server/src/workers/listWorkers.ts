@@ -2,7 +2,7 @@ import {
   type CallReply,
   type Id,
   idSchema,
-  labelOrder,
+  inLabelOrder,
   type PageInput,
   type workerCalls,
   type WorkerCounts,
@@ -66,8 +66,8 @@ function totalOf(groups: { count: number }[]): number {
   return groups.reduce((total, { count }) => total + count, 0);
 }
 
-function byName(left: { name: string }, right: { name: string }): number {
-  return labelOrder(left.name) < labelOrder(right.name) ? -1 : 1;
+function byName<Group extends { name: string }>(groups: Group[]): Group[] {
+  return inLabelOrder(groups, ({ name }) => name);
 }
 
 export async function countWorkers(
@@ -99,13 +99,13 @@ export async function countWorkers(
       onLeave: withStatus('onLeave'),
       left: totalOf(crews) - totalOf(current),
     },
-    crews: current.flatMap(({ crew, count }) => (crew ? { name: crew, count } : [])).sort(byName),
-    properties: [...propertyNames]
-      .map(([id, name]) => ({
+    crews: byName(current.flatMap(({ crew, count }) => (crew ? { name: crew, count } : []))),
+    properties: byName(
+      [...propertyNames].map(([id, name]) => ({
         id,
         name,
         count: totalOf(housed.filter((it) => it.propertyId === id)),
-      }))
-      .sort(byName),
+      })),
+    ),
   };
 }

@@ -3,7 +3,7 @@ import {
   type CallReply,
   type CheckedInput,
   type Id,
-  labelOrder,
+  inLabelOrder,
   type occupancyCalls,
   type OccupancyScope,
   type Page,
@@ -97,7 +97,5 @@ export async function listCrews(
       where ${isOpenAssignmentOf(companyId)} and property_id = ${propertyId}
     ) housed on worker_id = id
     group by crew having count(presence) > 0`.execute(db);
-  return {
-    crews: crews.sort((a, b) => (labelOrder(a.name ?? '') < labelOrder(b.name ?? '') ? -1 : 1)),
-  };
+  return { crews: inLabelOrder(crews, ({ name }) => name ?? '') };
 }

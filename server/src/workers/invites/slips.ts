@@ -1,6 +1,6 @@
 import {
   dayOf,
-  labelOrder,
+  inLabelOrder,
   type CallReply,
   type Id,
   type inviteCalls,
@@ -52,22 +52,16 @@ export async function planSlips(
   };
 }
 
-/** Slips are handed out room by room. */
-function walkingOrder({ bed }: WorkerRow): string {
-  return bed ? labelOrder(`${bed.propertyName} ${bed.roomLabel} ${bed.bedLabel}`) : '';
+function placeOf({ bed }: WorkerRow): string {
+  return bed ? `${bed.propertyName} ${bed.roomLabel} ${bed.bedLabel}` : '';
 }
 
 /** The codes are stored only once their PDF exists, so a failure voids nobody's old slip. */
 export async function printSlips(outer: Manager, { workerIds }: Selection): Promise<Download> {
-  const slips = (await findCandidates(outer, workerIds))
+  // Slips are handed out room by room.
+  const slips = inLabelOrder(await findCandidates(outer, workerIds), placeOf)
     .filter(({ isSignedIn }) => !isSignedIn)
-    .map((worker) => ({
-      ...worker,
-      workerId: worker.id,
-      code: newInviteCode(),
-      order: walkingOrder(worker),
-    }))
-    .sort((first, second) => first.order.localeCompare(second.order));
+    .map((worker) => ({ ...worker, workerId: worker.id, code: newInviteCode() }));
   if (slips.length === 0) throw refuse('inviteNobody');
 
   const pdf = await renderSlips(slips, dayOf(inviteExpiry(outer)));
