@@ -59,11 +59,12 @@ test('a new install ignores what an earlier one left in the keychain', async () 
 test('an Arabic phone starts in Arabic, with every plural form', () => {
   device.languageCode = 'ar';
   const { t } = launch({ isRTL: true });
-  expect([1, 2, 3, 11, 100].map((count) => t('common.beds', { count }))).toEqual([
+  expect([1, 2, 3, 11, 100, 6500].map((count) => t('common.beds', { count }))).toEqual([
     'سرير واحد',
     'سريران',
     '3 أسرّة',
     '11 سريرًا',
     '100 سرير',
+    '6,500 سرير',
   ]);
 });

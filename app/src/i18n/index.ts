@@ -2,17 +2,15 @@
 import './pluralRules';
 import { formatDay, formatInstant, formatMoney, type Day, type Instant } from '@housing/domain';
 import { language } from './language';
-import { createTranslator } from './translator';
+import { createTranslator, formatNumber } from './translator';
 
 export { direction, isRightToLeft, language } from './language';
 export type { TextKey } from './translator';
 
 export const t = createTranslator(language);
 
-const numberFormat = new Intl.NumberFormat('en-US');
-
 export const format = {
-  number: (value: number): string => numberFormat.format(value),
+  number: formatNumber,
   money: (halalas: number): string => formatMoney(halalas, language),
   day: (day: Day, pattern?: string): string => formatDay(day, language, pattern),
   instant: (instant: Instant): string => formatInstant(instant, language),

@@ -13,6 +13,12 @@ export type TextKey = {
 
 export type Translate = (key: TextKey, values?: Record<string, string | number>) => string;
 
+const numberFormat = new Intl.NumberFormat('en-US');
+
+export function formatNumber(value: number): string {
+  return numberFormat.format(value);
+}
+
 /** Free of React Native, so that browser tests read the same texts as the app. */
 export function createTranslator(language: Language): Translate {
   const translation = Object.fromEntries(
@@ -30,8 +36,10 @@ export function createTranslator(language: Language): Translate {
   }
   // Every row of a list asks for the same few labels.
   const labels: Partial<Record<TextKey, string>> = {};
-  return (key, values) =>
-    values
-      ? i18n.t(key, { count: values.count as number, replace: values })
-      : (labels[key] ??= i18n.t(key));
+  return (key, values) => {
+    if (!values) return (labels[key] ??= i18n.t(key));
+    const { count } = values;
+    if (typeof count !== 'number') return i18n.t(key, { replace: values });
+    return i18n.t(key, { count, replace: { ...values, count: formatNumber(count) } });
+  };
 }
