@@ -11,6 +11,7 @@ import {
 import { sql, type RawBuilder } from 'kysely';
 import { anyId, countWhere } from '../platform/database/expressions';
 import { pageAmong } from '../platform/database/paging';
+import { propertyName } from '../properties/propertyName';
 import { visibleTo, type Reader } from './scope';
 
 const REPEATS_NAMED = 5;
@@ -46,7 +47,7 @@ export async function listFigures(reader: Reader, input: PageInput): Promise<Pag
     .selectFrom('maintenanceRequests as request')
     .select([
       'propertyId as id',
-      sql<string>`(select name from properties where id = property_id)`.as('name'),
+      propertyName.as('name'),
       countWhere(isOpen).as('open'),
       countWhere(sql`${isOpen} and due_at <= ${now}`).as('overdue'),
       countWhere(sql`${isRecent(reader)} and resolved_at < due_at`).as('inTime'),

@@ -1,6 +1,7 @@
 import type { FaultPlace, FaultRoom, Id, NewRequest, Page, ReportedFault } from '@housing/domain';
 import { sql, type RawBuilder, type SqlBool } from 'kysely';
 import { notFound, refuse } from '../platform/refusal';
+import { propertyName } from '../properties/propertyName';
 import type { Reporter } from './scope';
 
 export interface Place {
@@ -10,7 +11,7 @@ export interface Place {
 
 /** For a row of `maintenance_jobs` or `maintenance_requests`. */
 export const placeNames = [
-  sql<string>`(select name from properties where id = property_id)`.as('propertyName'),
+  propertyName.as('propertyName'),
   sql<string | null>`(select label from rooms where id = room_id)`.as('roomLabel'),
 ] as const;
 

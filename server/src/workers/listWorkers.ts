@@ -13,6 +13,7 @@ import { sql } from 'kysely';
 import { z } from 'zod';
 import type { Context } from '../platform/context';
 import { readCursor, toPage } from '../platform/database/paging';
+import { propertyName } from '../properties/propertyName';
 import { matchingWorkers } from './matchingWorkers';
 import { companyInScope, headCountsOf, statusOfAssignment, workerColumns } from './workerQueries';
 
@@ -83,7 +84,7 @@ export async function countWorkers(
     .execute();
   const housed = await headCountsOf(db, companyId)
     .select(['propertyId', statusOfAssignment.as('status'), 'people as count'])
-    .select(sql<string>`(select name from properties where id = property_id)`.as('name'))
+    .select(propertyName.as('name'))
     .where('people', '>', 0)
     .execute();
 

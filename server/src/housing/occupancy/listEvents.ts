@@ -16,8 +16,9 @@ import { backgroundTasks } from '../../platform/background/backgroundTasks';
 import { readCursor, toPage } from '../../platform/database/paging';
 import { type Download, XLSX_TYPE } from '../../platform/http/route';
 import { refuse } from '../../platform/refusal';
+import { propertyName } from '../../properties/propertyName';
 import type { EventTasks } from './events.task';
-import { checkRange, companyName, isInScope, propertyName, type Viewer } from './scope';
+import { checkRange, companyName, isInScope, type Viewer } from './scope';
 
 const MAX_EXPORTED_EVENTS = 30_000;
 

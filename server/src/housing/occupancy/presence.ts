@@ -15,7 +15,8 @@ import { type AliasedRawBuilder, sql } from 'kysely';
 import type { Context } from '../../platform/context';
 import { pageAmong } from '../../platform/database/paging';
 import { isOpenAssignmentOf, PRESENCE_OF_STATUS } from '../../workers/workerQueries';
-import { companyName, isInScope, propertyName, type Viewer, wasBooked } from './scope';
+import { propertyName } from '../../properties/propertyName';
+import { companyName, isInScope, type Viewer, wasBooked } from './scope';
 
 type Reply<Name extends keyof typeof occupancyCalls> = CallReply<(typeof occupancyCalls)[Name]>;
 

@@ -18,5 +18,4 @@ export function checkRange({ from, to }: { from?: Day; to?: Day }): void {
   if (from && to && from > to) throw refuse('rangeBackwards', { field: 'to' });
 }
 
-export const propertyName = sql<string>`(select name from properties where id = property_id)`;
 export const companyName = sql<string>`(select name from companies where id = company_id)`;
