@@ -16,6 +16,18 @@ export interface EmptyStateProps {
   action?: ButtonProps;
 }
 
+/** For a list that its filters have emptied, with the way out. */
+export function noMatches(
+  clearFilters: () => void,
+  label = t('common.clearFilters'),
+): EmptyStateProps {
+  return {
+    icon: 'search',
+    title: t('common.noMatches'),
+    action: { kind: 'tonal', label, onPress: clearFilters },
+  };
+}
+
 export function EmptyState({
   icon,
   title,

@@ -1,7 +1,15 @@
 import { isolateName, type BedStatus } from '@housing/domain';
 import { useState, type ReactElement } from 'react';
 import { useWindowDimensions } from 'react-native';
-import { EmptyState, PagedList, Picker, QueryView, Screen, SearchStrip } from '@/components';
+import {
+  EmptyState,
+  noMatches,
+  PagedList,
+  Picker,
+  QueryView,
+  Screen,
+  SearchStrip,
+} from '@/components';
 import { useUser } from '@/hooks';
 import { t } from '@/i18n';
 import { go } from '@/navigation/go';
@@ -91,11 +99,7 @@ export function BedMapScreen({ route: { params } }: ScreenProps<'BedMap'>): Reac
         query={rooms}
         columns={Math.max(2, Math.floor(Math.min(width, sizes.column) / TILE_WIDTH))}
         renderItem={(room) => <RoomTile room={room} />}
-        empty={{
-          icon: 'search',
-          title: t('common.noMatches'),
-          action: { kind: 'tonal', label: t('bedMap.allRooms'), onPress: showAllRooms },
-        }}
+        empty={noMatches(showAllRooms, t('bedMap.allRooms'))}
       />
     </Screen>
   );

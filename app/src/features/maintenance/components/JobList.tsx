@@ -1,13 +1,13 @@
 import type { Job } from '@housing/domain';
 import type { ReactElement } from 'react';
-import { PagedList, Row } from '@/components';
+import { noMatches, PagedList, Row } from '@/components';
 import type { Selection } from '@/hooks';
 import { t } from '@/i18n';
 import { go } from '@/navigation/go';
 import type { PagedQuery } from '@/store';
 import { POLLED, useJobs } from '../api';
 import { FaultCard } from './FaultCard';
-import { faultName, noMatches } from './faultLooks';
+import { faultName } from './faultLooks';
 import { useJobActions } from './JobActions';
 import { useUnsentCards } from './UnsentCard';
 

@@ -1,5 +1,5 @@
 import { isolateName, type FaultCategory, type RequestStatus } from '@housing/domain';
-import type { EmptyStateProps, IconName, PillProps } from '@/components';
+import type { IconName, PillProps } from '@/components';
 import { t } from '@/i18n';
 import { go } from '@/navigation/go';
 import type { Tone } from '@/theme';
@@ -44,11 +44,3 @@ export function placeName(place: { roomLabel: string | null; propertyName: strin
 }
 
 export const reportAction = { label: t('maintenance.report'), onPress: () => go.to('NewRequest') };
-
-export function noMatches(clearFilters: () => void): EmptyStateProps {
-  return {
-    icon: 'search',
-    title: t('common.noMatches'),
-    action: { kind: 'tonal', label: t('common.clearFilters'), onPress: clearFilters },
-  };
-}

@@ -1,6 +1,6 @@
 import { requestFilterSchema, type RequestFilter, type RequestRow } from '@housing/domain';
 import { useState, type ReactElement } from 'react';
-import { FilterChips, List, PagedList, Screen, type Option } from '@/components';
+import { FilterChips, List, noMatches, PagedList, Screen, type Option } from '@/components';
 import { useUser } from '@/hooks';
 import { format, t } from '@/i18n';
 import { go } from '@/navigation/go';
@@ -8,7 +8,7 @@ import type { ScreenProps } from '@/navigation/params';
 import { POLLED, useRequests } from '../api';
 import { FaultCard } from '../components/FaultCard';
 import { everything, FaultFilterSheet } from '../components/FaultFilterSheet';
-import { noMatches, reportAction, statusPill } from '../components/faultLooks';
+import { reportAction, statusPill } from '../components/faultLooks';
 import { useUnsentCards } from '../components/UnsentCard';
 
 type Status = RequestFilter['status'];

@@ -1,6 +1,15 @@
 import type { UnitFilter, UnitRow } from '@housing/domain';
 import { useState, type ReactElement } from 'react';
-import { IconButton, Note, PagedList, Row, Screen, Text, type EmptyStateProps } from '@/components';
+import {
+  IconButton,
+  noMatches,
+  Note,
+  PagedList,
+  Row,
+  Screen,
+  Text,
+  type EmptyStateProps,
+} from '@/components';
 import { t } from '@/i18n';
 import { go } from '@/navigation/go';
 import { useUnits } from '../api';
@@ -27,12 +36,7 @@ export function BrowseScreen(): ReactElement {
   const chosen = describeFilter(filter);
   const empty: EmptyStateProps =
     chosen.length > 0
-      ? {
-          icon: 'search',
-          title: t('common.noMatches'),
-          hint: t('properties.noUnitsMatchHint'),
-          action: { kind: 'tonal', label: t('common.clearFilters'), onPress: () => setFilter({}) },
-        }
+      ? { ...noMatches(() => setFilter({})), hint: t('properties.noUnitsMatchHint') }
       : { icon: 'business', title: t('properties.noUnits'), hint: t('properties.noUnitsHint') };
   return (
     <Screen

@@ -1,6 +1,13 @@
 import { isolateName, type WorkerCounts, type WorkerFilter } from '@housing/domain';
 import { type ReactElement, useState } from 'react';
-import { type EmptyStateProps, PagedList, Screen, SelectAll, Shortcut } from '@/components';
+import {
+  type EmptyStateProps,
+  noMatches,
+  PagedList,
+  Screen,
+  SelectAll,
+  Shortcut,
+} from '@/components';
 import { useSelection } from '@/hooks';
 import { t } from '@/i18n';
 import { go } from '@/navigation/go';
@@ -27,12 +34,7 @@ function groupsText({ propertyId, crew }: WorkerFilter, counts?: WorkerCounts): 
 
 function emptyState(isFiltered: boolean, showEveryone: () => void): EmptyStateProps {
   return isFiltered
-    ? {
-        icon: 'search',
-        title: t('common.noMatches'),
-        hint: t('common.noMatchesHint'),
-        action: { kind: 'tonal', label: t('workers.showEveryone'), onPress: showEveryone },
-      }
+    ? { ...noMatches(showEveryone, t('workers.showEveryone')), hint: t('common.noMatchesHint') }
     : {
         icon: 'people',
         title: t('workers.emptyTitle'),
