@@ -1,4 +1,4 @@
-import { type BedChoice, type Id } from '@housing/domain';
+import type { BedChoice, Id } from '@housing/domain';
 import { type ReactElement, useState } from 'react';
 import { Chips, ConfirmSheet, ListCard, PagedList, Sheet } from '@/components';
 import { useToday, useUser } from '@/hooks';

@@ -1,4 +1,4 @@
-import { type Bulk, type Id } from '@housing/domain';
+import type { Bulk, Id } from '@housing/domain';
 import { type ReactElement, useState } from 'react';
 import { Sheet, Text } from '@/components';
 import { useUser } from '@/hooks';
@@ -38,7 +38,7 @@ function VacateSheet(props: VacateSheetProps): ReactElement {
   return (
     <Sheet
       title={title}
-      subtitle={name ? name : t('common.workers', { count: workerIds.length })}
+      subtitle={name || t('common.workers', { count: workerIds.length })}
       onClose={exits.onClose}
       error={mutation.failure?.message}
       action={{

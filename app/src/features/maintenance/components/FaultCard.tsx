@@ -1,4 +1,4 @@
-import { type RequestRow } from '@housing/domain';
+import type { RequestRow } from '@housing/domain';
 import type { ComponentProps, ReactElement } from 'react';
 import { ListCard, Text } from '@/components';
 import { Countdown, type Deadline } from './Countdown';

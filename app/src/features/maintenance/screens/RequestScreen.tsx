@@ -1,4 +1,4 @@
-import { type RequestDetail } from '@housing/domain';
+import type { RequestDetail } from '@housing/domain';
 import type { ReactElement } from 'react';
 import {
   ActionRow,

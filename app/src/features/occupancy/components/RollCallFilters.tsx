@@ -1,4 +1,4 @@
-import { type Presence } from '@housing/domain';
+import type { Presence } from '@housing/domain';
 import type { ReactElement } from 'react';
 import { FilterChips, type Option, SearchStrip, ToggleChips } from '@/components';
 import { t } from '@/i18n';

@@ -1,4 +1,4 @@
-import { type Site } from '@housing/domain';
+import type { Site } from '@housing/domain';
 import { type ReactElement, useState } from 'react';
 import { ListCard, PagedList, Screen, SearchStrip } from '@/components';
 import { useToday } from '@/hooks';

@@ -1,4 +1,4 @@
-import { type CheckEventFilter, type Id } from '@housing/domain';
+import type { CheckEventFilter, Id } from '@housing/domain';
 import { type ReactElement, useState } from 'react';
 import { Button, FilterChips, PagedList, Picker, QueryView, Screen } from '@/components';
 import { useToday } from '@/hooks';

@@ -1,4 +1,4 @@
-import { type WorkerRow } from '@housing/domain';
+import type { WorkerRow } from '@housing/domain';
 import { type ReactElement, useState } from 'react';
 import { Button, ErrorStrip, PagedList, Row, Screen, Text } from '@/components';
 import { BedPickerSheet } from '@/features/housing';

@@ -1,4 +1,4 @@
-import { type Price } from '@housing/domain';
+import type { Price } from '@housing/domain';
 import type { ReactElement } from 'react';
 import { FactRow, Rows } from '@/components';
 import { format, t } from '@/i18n';
